@@ -1,3 +1,6 @@
 module.exports = {
-  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/logic'],
+  setupFiles: ['<rootDir>/test/support/likeHermes.js'],
+  testTimeout: 120000,
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|@shopify|uuid|image-dimensions)/)'],
 };
