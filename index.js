@@ -1,9 +1,11 @@
-/**
- * @format
- */
-
-import { AppRegistry } from 'react-native';
+// First, because uuid reads the global `crypto` that this sets up.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import {name} from './app.json';
+import {createNativeServices} from './src/services/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Root);
