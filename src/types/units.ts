@@ -1,0 +1,96 @@
+/** Units that are written the same in every language. The others have a word in each catalogue. */
+export const UNIT_SYMBOLS = {
+  volt: 'V',
+  ampere: 'A',
+  milliampere: 'mA',
+  ohm: 'Ω',
+  kiloohm: 'kΩ',
+  megaohm: 'MΩ',
+  watt: 'W',
+  kilowatt: 'kW',
+  kilowattHour: 'kWh',
+  hertz: 'Hz',
+  millisecond: 'ms',
+  microfarad: 'µF',
+  celsius: '°C',
+  bar: 'bar',
+  millibar: 'mbar',
+  litrePerMinute: 'l/min',
+  cubicMetre: 'm³',
+  litre: 'l',
+  percent: '%',
+  ppm: 'ppm',
+  pascal: 'Pa',
+  cubicMetrePerHour: 'm³/h',
+  metrePerSecond: 'm/s',
+  decibel: 'dB(A)',
+  lux: 'lx',
+  millimetre: 'mm',
+  centimetre: 'cm',
+  metre: 'm',
+  squareMillimetre: 'mm²',
+  squareMetre: 'm²',
+  kilogram: 'kg',
+} as const;
+export type SymbolUnit = keyof typeof UNIT_SYMBOLS;
+
+export const UNIT_GROUPS = {
+  counted: ['piece', 'set', 'pack', 'roll'],
+  electrical: [
+    'volt',
+    'ampere',
+    'milliampere',
+    'ohm',
+    'kiloohm',
+    'megaohm',
+    'watt',
+    'kilowatt',
+    'kilowattHour',
+    'hertz',
+    'millisecond',
+    'microfarad',
+  ],
+  heating: ['celsius', 'bar', 'millibar', 'litrePerMinute', 'cubicMetre', 'litre'],
+  climate: [
+    'percent',
+    'relativeHumidity',
+    'ppm',
+    'pascal',
+    'cubicMetrePerHour',
+    'metrePerSecond',
+    'decibel',
+    'lux',
+  ],
+  dimensions: ['millimetre', 'centimetre', 'metre', 'squareMillimetre', 'squareMetre', 'kilogram'],
+} as const;
+export type UnitGroup = keyof typeof UNIT_GROUPS;
+export type UnitCode = (typeof UNIT_GROUPS)[UnitGroup][number];
+export const UNIT_CODES: readonly UnitCode[] = Object.values(UNIT_GROUPS).flat();
+
+/** The reading names that can be picked, each with its usual unit. */
+export const READING_UNITS = {
+  voltage: 'volt',
+  amperage: 'ampere',
+  insulationResistance: 'megaohm',
+  loopImpedance: 'ohm',
+  protectiveConductor: 'ohm',
+  earthResistance: 'ohm',
+  rcdTripTime: 'millisecond',
+  rcdTripCurrent: 'milliampere',
+  meterReading: 'kilowattHour',
+  flowTemperature: 'celsius',
+  returnTemperature: 'celsius',
+  hotWaterTemperature: 'celsius',
+  flueGasTemperature: 'celsius',
+  pressure: 'bar',
+  gasPressure: 'millibar',
+  flowRate: 'litrePerMinute',
+  carbonMonoxide: 'ppm',
+  carbonDioxide: 'percent',
+  roomTemperature: 'celsius',
+  airHumidity: 'relativeHumidity',
+  materialMoisture: 'percent',
+  length: 'metre',
+} as const satisfies Record<string, UnitCode>;
+export type ReadingCode = keyof typeof READING_UNITS;
+export const READING_CODES = Object.keys(READING_UNITS) as ReadingCode[];
