@@ -1,0 +1,28 @@
+import {v4 as uuid} from 'uuid';
+import type {Reading} from '../../types/findings';
+import {stillInJob} from '../photos/links';
+import {readingTable} from '../tables';
+import type {Repository} from '../repository';
+import type {ReadingInput} from './input';
+
+export const saveReading = (
+  repository: Repository,
+  jobId: string,
+  id: string | null,
+  input: ReadingInput,
+): Promise<void> =>
+  repository.commit([jobId], async sql => {
+    const [photoId = null] = await stillInJob(sql, jobId, input.photoId ? [input.photoId] : []);
+    await (id === null
+      ? readingTable.insert(sql, {
+          ...input,
+          photoId,
+          id: uuid(),
+          jobId,
+          recordedAt: repository.now(),
+        })
+      : readingTable.update(sql, id, {...input, photoId}));
+  });
+
+export const deleteReading = (repository: Repository, reading: Reading): Promise<void> =>
+  repository.commit([reading.jobId], sql => readingTable.remove(sql, reading.id));

@@ -1,0 +1,4 @@
+import {createQueryHook} from '../cache';
+import {layOutReport} from './reports';
+
+export const useReportLayout = createQueryHook('reportLayout', layOutReport, ({jobId}) => jobId);

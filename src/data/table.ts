@@ -1,0 +1,80 @@
+import type {z} from 'zod';
+import type {SqlRow, SqlValue} from '../services';
+import {placeholders, type Sql} from './database';
+import {DomainError} from './domainError';
+
+/** Reads and writes one kind of record. Columns have the names of the schema's fields. */
+export interface Table<T> {
+  /** `clause` is everything after the table's name. */
+  select(sql: Sql, clause: string, params?: readonly SqlValue[]): Promise<T[]>;
+  /** In the order of creation. */
+  ofJob(sql: Sql, jobId: string): Promise<T[]>;
+  find(sql: Sql, id: string): Promise<T | null>;
+  /** Refuses when the record has been deleted. */
+  get(sql: Sql, id: string): Promise<T>;
+  insert(sql: Sql, record: T): Promise<void>;
+  update(sql: Sql, id: string, fields: Partial<T>): Promise<void>;
+  remove(sql: Sql, id: string): Promise<void>;
+}
+
+const toColumn = (value: unknown): SqlValue => {
+  if (typeof value === 'boolean') {
+    return Number(value);
+  }
+  return Array.isArray(value) ? JSON.stringify(value) : (value as SqlValue);
+};
+
+/** Turns rows into records, which pass the schema on their way off the disk. */
+export const rowReader = <S extends z.ZodObject>(schema: S): ((row: SqlRow) => z.output<S>) => {
+  const fieldsOfType = (type: string): string[] =>
+    Object.keys(schema.shape).filter(field => schema.shape[field].def.type === type);
+  const booleans = fieldsOfType('boolean');
+  const lists = fieldsOfType('array');
+
+  return row => {
+    const record: Record<string, unknown> = {...row};
+    booleans.forEach(field => (record[field] = row[field] === 1));
+    lists.forEach(field => (record[field] = JSON.parse(String(row[field]))));
+    return schema.parse(record);
+  };
+};
+
+export const defineTable = <S extends z.ZodObject>(name: string, schema: S): Table<z.output<S>> => {
+  const read = rowReader(schema);
+  // Writes pass the schema too, so that nothing is stored that could not be read back.
+  const changeSchema = schema.partial();
+
+  const table: Table<z.output<S>> = {
+    select: async (sql, clause, params) =>
+      (await sql.execute(`SELECT * FROM ${name} ${clause}`, params)).map(read),
+    ofJob: (sql, jobId) => table.select(sql, 'WHERE jobId = ? ORDER BY rowid', [jobId]),
+    find: async (sql, id) => (await table.select(sql, 'WHERE id = ?', [id]))[0] ?? null,
+    get: async (sql, id) => {
+      const record = await table.find(sql, id);
+      if (!record) {
+        throw new DomainError('gone');
+      }
+      return record;
+    },
+    insert: async (sql, record) => {
+      const row = schema.parse(record);
+      const columns = Object.keys(row);
+      await sql.execute(
+        `INSERT INTO ${name} (${columns.join(', ')}) VALUES (${placeholders(columns)})`,
+        Object.values(row).map(toColumn),
+      );
+    },
+    update: async (sql, id, fields) => {
+      const row = changeSchema.parse(fields);
+      const assignments = Object.keys(row).map(column => `${column} = ?`);
+      await sql.execute(`UPDATE ${name} SET ${assignments.join(', ')} WHERE id = ?`, [
+        ...Object.values(row).map(toColumn),
+        id,
+      ]);
+    },
+    remove: async (sql, id) => {
+      await sql.execute(`DELETE FROM ${name} WHERE id = ?`, [id]);
+    },
+  };
+  return table;
+};
