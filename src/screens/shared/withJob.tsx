@@ -1,0 +1,53 @@
+import type {FC} from 'react';
+import type {QueryState} from '../../data/cache';
+import {useJobOverview} from '../../data/jobs/hooks';
+import type {JobOverview} from '../../data/jobs/records';
+import {usePhoto} from '../../data/photos/hooks';
+import {useLocale} from '../../hooks/useLocale';
+import type {Photo} from '../../types/photo';
+import type {JobRoutes} from '../routes';
+import DetailShell from './DetailShell';
+import QueryFallback from './QueryFallback';
+
+export interface JobScreenProps<Name extends keyof JobRoutes = 'JobDetail'> {
+  overview: JobOverview;
+  params: JobRoutes[Name];
+}
+
+export interface PhotoScreenProps {
+  overview: JobOverview;
+  photo: Photo;
+}
+
+type RouteScreen<Name extends keyof JobRoutes> = FC<{route: {params: JobRoutes[Name]}}>;
+
+/** Loading and failure keep the back button. */
+export const LoadingScreen: FC<{query: Omit<QueryState<unknown>, 'data'>}> = ({query}) => (
+  <DetailShell title={useLocale().t('job.heading')}>
+    <QueryFallback query={query} />
+  </DetailShell>
+);
+
+/** Makes a route of a screen that needs its job loaded. */
+export const withJob = <Name extends keyof JobRoutes>(
+  Content: FC<JobScreenProps<Name>>,
+): RouteScreen<Name> =>
+  function JobScreen({route: {params}}) {
+    const query = useJobOverview(params.jobId);
+    return query.data ? (
+      <Content overview={query.data} params={params} />
+    ) : (
+      <LoadingScreen query={query} />
+    );
+  };
+
+/** The same for a screen about one photo. */
+export const withPhoto = (Content: FC<PhotoScreenProps>): RouteScreen<'PhotoDetail'> =>
+  withJob<'PhotoDetail'>(function PhotoScreen({overview, params}) {
+    const query = usePhoto(params);
+    return query.data ? (
+      <Content overview={overview} photo={query.data} />
+    ) : (
+      <LoadingScreen query={query} />
+    );
+  });
