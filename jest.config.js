@@ -1,6 +1,8 @@
 module.exports = {
   roots: ['<rootDir>/test/logic'],
-  setupFiles: ['<rootDir>/test/support/likeHermes.js'],
+  setupFiles: ['<rootDir>/test/support/likeHermes.js', '<rootDir>/test/support/seedProperties.js'],
   testTimeout: 120000,
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|@shopify|uuid|image-dimensions)/)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@shopify|uuid|image-dimensions)/)',
+  ],
 };

@@ -20,30 +20,34 @@ export const MAX_DIGITS = 15;
 const UNGROUPED = /^(\d*)(?:([.,])(\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
-const build = (sign: string, whole: string, fraction: string = ''): Decimal => ({
+const extractDigits = (text: string): string => text.replace(/\D/g, '');
+
+const buildDecimal = (sign: string, integerDigits: string, fractionDigits: string): Decimal => ({
   // Adding zero turns -0 into 0.
-  value: Number(`${sign}${whole.replace(/\D/g, '') || '0'}.${fraction || '0'}`) + 0,
-  decimals: fraction.length,
+  value: Number(`${sign}${integerDigits}.${fractionDigits || '0'}`) + 0,
+  decimals: fractionDigits.length,
 });
 
 /** Comma and point are both decimal marks. `marks` only decides what counts as ambiguous. */
-export const parseDecimal = (typed: string, marks: NumberMarks): ParsedDecimal => {
-  const text = typed.trim().replace(/\s+/g, ' ').replace(/’/g, "'");
+export const parseDecimal = (input: string, marks: NumberMarks): ParsedDecimal => {
+  const text = input.trim().replace(/\s+/g, ' ').replace(/’/g, "'");
   const sign = /^[-−–]/.test(text) ? '-' : '';
-  const digits = text.replace(/^[-−–+] ?/, '');
-  const plain = UNGROUPED.exec(digits);
-  const grouped = GROUPED.exec(digits);
-  const match = plain ?? grouped;
-  const digitCount = digits.replace(/\D/g, '').length;
-  if (!match || digitCount === 0) {
+  const unsigned = text.replace(/^[-−–+] ?/, '');
+  const ungrouped = UNGROUPED.exec(unsigned);
+  const grouped = GROUPED.exec(unsigned);
+  const match = ungrouped ?? grouped;
+  if (!match || extractDigits(unsigned) === '') {
     return {kind: 'invalid'};
   }
-  if (digitCount > MAX_DIGITS) {
+  // An omitted leading zero counts towards MAX_DIGITS, because `formatDecimal` writes it.
+  const integerDigits = extractDigits(match[1] ?? '') || '0';
+  const fractionDigits = match[3] ?? '';
+  if (integerDigits.length + fractionDigits.length > MAX_DIGITS) {
     return {kind: 'tooLong'};
   }
-  const number = build(sign, match[1] ?? '', match[3]);
-  return plain && grouped && plain[2] === marks.groupMark
-    ? {kind: 'ambiguous', whole: build(sign, digits), fraction: number}
+  const number = buildDecimal(sign, integerDigits, fractionDigits);
+  return ungrouped && grouped && ungrouped[2] === marks.groupMark
+    ? {kind: 'ambiguous', whole: buildDecimal(sign, extractDigits(unsigned), ''), fraction: number}
     : {kind: 'number', number};
 };
 

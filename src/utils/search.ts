@@ -20,16 +20,17 @@ const PLAIN: Record<string, string> = {
 };
 const PLAIN_PATTERN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
-const split = (text: string): string => normalizeLine(text).toLowerCase().normalize('NFD');
-const strip = (text: string): string =>
+// NFKD also expands ligatures, superscripts and full-width forms.
+const decomposeText = (text: string): string => normalizeLine(text).normalize('NFKD').toLowerCase();
+const removeAccents = (text: string): string =>
   text.replace(/[\u0300-\u036f]/g, '').replace(PLAIN_PATTERN, letter => PLAIN[letter] ?? letter);
 
-/** The text without case and accents. */
-export const foldText = (text: string): string => strip(split(text));
+/** Removes case and accents from `text`. */
+export const foldText = (text: string): string => removeAccents(decomposeText(text));
 
-/** The same, with ä, ö and ü written as ae, oe and ue. */
+/** Like `foldText`, but writes ä, ö and ü as ae, oe and ue. */
 export const transliterateText = (text: string): string =>
-  strip(split(text).replace(/([aou])\u0308/g, '$1e'));
+  removeAccents(decomposeText(text).replace(/([aou])\u0308/g, '$1e'));
 
 const spellings = (text: string): string[] => [
   ...new Set([foldText(text), transliterateText(text)]),
