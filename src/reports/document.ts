@@ -3,18 +3,47 @@ import type {Photo} from '../types/photo';
 import type {ReportType} from '../types/report';
 import {joinPresent} from '../utils/text';
 import type {ReportDocument, Row} from './model';
-import {paragraph, text} from './parts';
-import {allDefects, defectsWithPhotos, materials, openDefects, readings} from './sections/findings';
-import {keyData, pageHeader, signatures, timeByDay, totalTime, workDone} from './sections/job';
-import {allPhotos, photosByCategory} from './sections/photos';
+import {createParagraph, createText} from './parts';
+import {
+  buildAllDefectsSection,
+  buildDefectPhotoSections,
+  buildMaterialsSection,
+  buildOpenDefectsSection,
+  buildReadingsSection,
+} from './sections/findings';
+import {buildPageHeader} from './sections/header';
+import {buildKeyData, buildWorkDoneSection} from './sections/job';
+import {buildAllPhotosSection, buildPhotoCategorySections} from './sections/photos';
+import {buildSignaturesSection} from './sections/signatures';
+import {buildTimeByDaySection, buildTotalTimeSection} from './sections/workTime';
 import type {ReportSource} from './source';
 
-const SECTIONS: Record<ReportType, ((source: ReportSource) => Row[])[]> = {
-  full: [workDone, timeByDay, allDefects, readings, materials, allPhotos, signatures],
-  workRecord: [workDone, timeByDay, materials, signatures],
-  photos: [photosByCategory],
-  defects: [defectsWithPhotos],
-  service: [workDone, totalTime, readings, materials, openDefects, signatures],
+const SECTION_BUILDERS: Record<ReportType, ((source: ReportSource) => Row[])[]> = {
+  full: [
+    buildWorkDoneSection,
+    buildTimeByDaySection,
+    buildAllDefectsSection,
+    buildReadingsSection,
+    buildMaterialsSection,
+    buildAllPhotosSection,
+    buildSignaturesSection,
+  ],
+  workRecord: [
+    buildWorkDoneSection,
+    buildTimeByDaySection,
+    buildMaterialsSection,
+    buildSignaturesSection,
+  ],
+  photos: [buildPhotoCategorySections],
+  defects: [buildDefectPhotoSections],
+  service: [
+    buildWorkDoneSection,
+    buildTotalTimeSection,
+    buildReadingsSection,
+    buildMaterialsSection,
+    buildOpenDefectsSection,
+    buildSignaturesSection,
+  ],
 };
 
 export const selectPrintedPhotos = ({photos, defects}: JobRecords, type: ReportType): Photo[] => {
@@ -25,16 +54,15 @@ export const selectPrintedPhotos = ({photos, defects}: JobRecords, type: ReportT
   );
 };
 
-export const buildDocument = (whole: ReportSource): ReportDocument => {
-  const {type, records, locale} = whole;
-  const source = {...whole, records: {...records, photos: selectPrintedPhotos(records, type)}};
-  const body = SECTIONS[type].flatMap(build => build(source));
+export const buildDocument = (unfilteredSource: ReportSource): ReportDocument => {
+  const {type, records, locale} = unfilteredSource;
+  const photos = selectPrintedPhotos(records, type);
+  const source = {...unfilteredSource, records: {...records, photos}};
+  const sectionRows = SECTION_BUILDERS[type].flatMap(buildSection => buildSection(source));
+  const emptyNotice = createParagraph([createText(locale.t('report.nothing'))], 24);
   return {
     title: joinPresent([locale.t(`reportTypes.${type}`), records.job.title], ' – '),
-    header: (page, pageCount) => pageHeader(source, page, pageCount),
-    rows: [
-      ...keyData(source),
-      ...(body.length > 0 ? body : [paragraph([text(locale.t('report.nothing'))], 24)]),
-    ],
+    header: (pageNumber, pageCount) => buildPageHeader(source, pageNumber, pageCount),
+    rows: [...buildKeyData(source), ...(sectionRows.length > 0 ? sectionRows : [emptyNotice])],
   };
 };

@@ -4,6 +4,8 @@ import {
   getItemHeight,
   PAGE,
   TEXT_STYLES,
+  type Cell,
+  type ImageItem,
   type Item,
   type ReportDocument,
   type ReportPage,
@@ -11,114 +13,156 @@ import {
 } from './model';
 import {wrapText} from './wrap';
 
-/** A row up to this height moves to the next page whole. A longer one flows on. */
-const SHORT_ROW = 140;
-/** The least of a long row that is worth beginning on a page. */
-const FIRST_LINES = 60;
-const UNDER_HEADER = 10;
+/** A text row up to this height is never split across pages. */
+const MAX_UNSPLIT_HEIGHT = 140;
+/** The minimum height of text before a page break inside a row. */
+const MIN_FRAGMENT_HEIGHT = 60;
+/** Replaces `above` of the first row under a page's header. */
+const TOP_SPACING = 16;
+
+/** Rows that start on the same page: `row`, and the headings that introduce it. */
+interface Block {
+  headings: Row[];
+  row: Row;
+}
+
+const wrapCell = (cell: Cell, measure: TextMeasure): Cell => {
+  const maxWidth = cell.share * PAGE.width - PAGE.columnGap;
+  const items = cell.items.flatMap((item): Item[] => {
+    if (item.kind !== 'text') {
+      return [item];
+    }
+    const {size, weight} = TEXT_STYLES[item.style];
+    const lines = wrapText(item.text, maxWidth, text => measure(text, weight) * size);
+    return lines.map(text => ({...item, text}));
+  });
+  return {...cell, items};
+};
 
 const wrapRow = (row: Row, measure: TextMeasure): Row => ({
   ...row,
-  cells: row.cells.map(cell => ({
-    ...cell,
-    items: cell.items.flatMap((item): Item[] => {
-      if (item.kind !== 'text') {
-        return [item];
-      }
-      const {size, weight} = TEXT_STYLES[item.style];
-      const room = cell.share * PAGE.width - PAGE.columnGap;
-      return wrapText(item.text, room / size, part => measure(part, weight)).map(text => ({
-        ...item,
-        text,
-      }));
-    }),
-  })),
+  cells: row.cells.map(cell => wrapCell(cell, measure)),
+  head: row.head && wrapRow(row.head, measure),
 });
 
-const frameHeight = (row: Row): number => row.above + row.below + (row.rule ? 1 : 0);
+const listImages = (row: Row): ImageItem[] =>
+  row.cells.flatMap(cell => cell.items).filter(item => item.kind === 'image');
+
+const getInsetHeight = (row: Row): number => row.above + row.below + (row.rule ? 1 : 0);
 
 export const getRowHeight = (row: Row): number =>
-  frameHeight(row) + Math.max(0, ...row.cells.map(cell => sum(cell.items.map(getItemHeight))));
+  getInsetHeight(row) + Math.max(0, ...row.cells.map(cell => sum(cell.items.map(getItemHeight))));
 
-/** What fits into `room`, and the rest. */
-const splitRow = (row: Row, room: number): [Row, Row] => {
-  const counts = row.cells.map(cell => {
-    let used = frameHeight(row);
-    return cell.items.filter(item => (used += getItemHeight(item)) <= room).length;
-  });
-  return [
-    {
-      ...row,
-      cells: row.cells.map((cell, index) => ({...cell, items: cell.items.slice(0, counts[index])})),
-    },
-    {
-      ...row,
-      cells: row.cells.map((cell, index) => ({...cell, items: cell.items.slice(counts[index])})),
-    },
-  ];
+const isSplittable = (row: Row): boolean => getRowHeight(row) > MAX_UNSPLIT_HEIGHT;
+
+/** The height of the smallest first fragment of `row`: its images and a few lines of text. */
+const getMinStartHeight = (row: Row): number => {
+  if (!isSplittable(row)) {
+    return getRowHeight(row);
+  }
+  const imageHeight = Math.max(0, ...listImages(row).map(getItemHeight));
+  return Math.min(getRowHeight(row), imageHeight + MIN_FRAGMENT_HEIGHT);
 };
 
-/** The room that must be left on a page for the row at `index` to begin there. */
-const roomNeeded = (rows: readonly Row[], index: number, pageRoom: number): number => {
-  const row = rows[index];
-  if (!row) {
-    return 0;
+/** A row with images counts in full, so its captions are split only if a new page is too short. */
+const getBlockStartHeight = ({headings, row}: Block): number =>
+  sum(headings.map(getRowHeight)) +
+  (listImages(row).length > 0 ? getRowHeight(row) : getMinStartHeight(row));
+
+const groupIntoBlocks = (rows: readonly Row[]): Block[] => {
+  const blocks: Block[] = [];
+  let headings: Row[] = [];
+  for (const [index, row] of rows.entries()) {
+    if (row.keepWithNext && !isSplittable(row) && index < rows.length - 1) {
+      headings.push(row);
+    } else {
+      blocks.push({headings, row});
+      headings = [];
+    }
   }
-  const height = getRowHeight(row);
-  const hasPicture = row.cells.some(cell => cell.items.some(item => item.kind === 'image'));
-  if (hasPicture) {
-    // A picture stays with its whole caption, unless no page is long enough for both.
-    return Math.min(height, pageRoom - 2 * SHORT_ROW * Number(height > pageRoom));
-  }
-  if (height > SHORT_ROW) {
-    return FIRST_LINES;
-  }
-  return height + (row.keepWithNext ? roomNeeded(rows, index + 1, pageRoom) : 0);
+  return blocks;
 };
 
-/** The phones' print engines differ in how they break pages, so we break lines and pages ourselves. */
-export const paginate = (document: ReportDocument, measure: TextMeasure): ReportPage[] => {
-  const rows = document.rows.map(row => wrapRow(row, measure));
-  const header = (page: number, count: number): Row =>
-    wrapRow(document.header(page, count), measure);
-  const pageRoom = PAGE.height - getRowHeight(header(1, 1));
+/** At least 1, so that every split makes progress. */
+const countFittingItems = ({items}: Cell, maxHeight: number): number => {
+  let height = 0;
+  for (const [index, item] of items.entries()) {
+    height += getItemHeight(item);
+    if (height > maxHeight) {
+      return Math.max(1, index);
+    }
+  }
+  return items.length;
+};
+
+const splitRow = (row: Row, maxHeight: number): {fragment: Row; remainder: Row} => {
+  const fragment: Row = {...row, cells: []};
+  const remainder: Row = {...row, cells: []};
+  for (const cell of row.cells) {
+    const itemCount = countFittingItems(cell, maxHeight - getInsetHeight(row));
+    fragment.cells.push({...cell, items: cell.items.slice(0, itemCount)});
+    remainder.cells.push({...cell, items: cell.items.slice(itemCount)});
+  }
+  return {fragment, remainder};
+};
+
+/** Returns the rows of each page, without its header. */
+const distributeRows = (rows: readonly Row[], bodyHeight: number): Row[][] => {
   const pages: Row[][] = [];
   let page: Row[] = [];
-  let room = 0;
 
-  const put = (row: Row): void => {
-    page.push(row);
-    room -= getRowHeight(row);
+  const getFreeHeight = (): number => bodyHeight - sum(page.map(getRowHeight));
+  const finishPage = (): void => {
+    pages.push(page);
+    page = [];
   };
-  const turnPage = (next: Row): Row => {
-    pages.push((page = []));
-    room = pageRoom;
-    if (next.head) {
-      put({...wrapRow(next.head, measure), above: UNDER_HEADER});
+  const reserveHeight = (height: number): void => {
+    if (page.length > 0 && height > getFreeHeight()) {
+      finishPage();
     }
-    return next.head ? next : {...next, above: UNDER_HEADER};
+  };
+  /** On an empty page, repeats the table head of `row` or returns `row` with the top spacing. */
+  const preparePageFor = (row: Row): Row => {
+    if (page.length === 0 && row.head) {
+      page.push({...row.head, above: TOP_SPACING});
+    }
+    return page.length === 0 ? {...row, above: TOP_SPACING} : row;
+  };
+  const appendRow = (row: Row): void => {
+    let pendingRow = preparePageFor(row);
+    while (getRowHeight(pendingRow) > getFreeHeight()) {
+      const {fragment, remainder} = splitRow(pendingRow, getFreeHeight());
+      if (remainder.cells.every(cell => cell.items.length === 0)) {
+        break;
+      }
+      page.push(fragment);
+      finishPage();
+      pendingRow = preparePageFor(remainder);
+    }
+    page.push(pendingRow);
   };
 
-  rows.forEach((whole, index) => {
-    // What a heading needs was checked with the heading, which must not be left behind.
-    const followsHeading =
-      page.length > 0 && page.every(row => row.keepWithNext) && room > pageRoom / 2;
-    let row = roomNeeded(rows, index, pageRoom) > room && !followsHeading ? turnPage(whole) : whole;
-    while (getRowHeight(row) > room) {
-      const [fitting, rest] = splitRow(row, room);
-      put(fitting);
-      row = turnPage(rest);
-    }
-    put(row);
-  });
-  return pages.map((body, index) => [header(index + 1, pages.length), ...body]);
+  for (const block of groupIntoBlocks(rows)) {
+    reserveHeight(getBlockStartHeight(block));
+    block.headings.forEach(appendRow);
+    // Breaks the page only if a very tall header leaves too little height for the whole block.
+    reserveHeight(getMinStartHeight(block.row));
+    appendRow(block.row);
+  }
+  finishPage();
+  return pages;
 };
 
-export const listImagePaths = (pages: readonly ReportPage[]): string[] => [
-  ...new Set(
-    pages
-      .flat()
-      .flatMap(row => row.cells.flatMap(cell => cell.items))
-      .flatMap(item => (item.kind === 'image' ? [item.path] : [])),
-  ),
-];
+/** Computes all line and page breaks, because the print engines of iOS and Android differ. */
+export const paginate = (document: ReportDocument, measure: TextMeasure): ReportPage[] => {
+  const buildHeader = (pageNumber: number, pageCount: number): Row =>
+    wrapRow(document.header(pageNumber, pageCount), measure);
+  const rows = document.rows.map(row => wrapRow(row, measure));
+  const bodies = distributeRows(rows, PAGE.height - getRowHeight(buildHeader(1, 1)));
+  return bodies.map((body, index) => [buildHeader(index + 1, bodies.length), ...body]);
+};
+
+export const listImagePaths = (pages: readonly ReportPage[]): string[] => {
+  const images = pages.flat().flatMap(listImages);
+  return [...new Set(images.map(image => image.path))];
+};

@@ -1,119 +1,126 @@
 import type {Defect, DefectStatus} from '../../types/findings';
 import type {Photo} from '../../types/photo';
 import {sortDefects} from '../../utils/defectOrder';
+import {joinPresent} from '../../utils/text';
 import {getLocalDate} from '../../utils/timestamp';
-import type {Item, Row} from '../model';
-import {cell, section, table, text, type Stack} from '../parts';
+import type {Row} from '../model';
+import {createSection, createTable, createTableRow, createText} from '../parts';
 import type {ReportSource} from '../source';
-import {photoRows} from './photos';
+import {buildPhotoRows} from './photoGrid';
 
-const SHARES = {defect: 0.6, severity: 0.19, status: 0.21};
+const selectPhotos = ({records}: ReportSource, photoIds: readonly (string | null)[]): Photo[] =>
+  records.photos.filter(photo => photoIds.includes(photo.id));
 
-const photosWithIds = ({records}: ReportSource, ids: readonly (string | null)[]): Photo[] =>
-  records.photos.filter(photo => ids.includes(photo.id));
-
-/** Only the full report prints every photo, so only there is a reference of use. */
-const photoReference = (source: ReportSource, ids: readonly (string | null)[]): Item | null => {
-  const names = photosWithIds(source, ids).map(({number}) =>
-    source.locale.t('report.photoNumber', {number}),
-  );
-  return text(source.type === 'full' && names.join(', '), 'note');
-};
-
-const defectStacks = (source: ReportSource, defect: Defect): [Stack, Stack, Stack] => {
-  const {t, format} = source.locale;
-  const isUrgent = defect.status === 'open' && defect.severity === 'critical';
-  return [
-    [
-      text(defect.title, 'strong'),
-      text(defect.description),
-      photoReference(source, defect.photoIds),
-    ],
-    [text(t(`severities.${defect.severity}`), isUrgent ? 'alert' : 'body')],
-    [
-      text(t(`defectStatus.${defect.status}`), defect.status === 'open' ? 'strong' : 'body'),
-      text(defect.resolvedAt && format.day(getLocalDate(defect.resolvedAt)), 'note'),
-    ],
-  ];
-};
-
-const defectTable = (source: ReportSource, defects: readonly Defect[]): Row[] => {
-  const {t} = source.locale;
-  return table(
-    [
-      {title: t('categories.defect'), share: SHARES.defect},
-      {title: t('defects.severity'), share: SHARES.severity},
-      {title: t('common.status'), share: SHARES.status},
-    ],
-    defects.map(defect => defectStacks(source, defect)),
-  );
-};
-
-const withStatus = ({records}: ReportSource, status: DefectStatus): Defect[] =>
+const selectDefects = ({records}: ReportSource, status: DefectStatus): Defect[] =>
   sortDefects(records.defects).filter(defect => defect.status === status);
 
-export const allDefects = (source: ReportSource): Row[] =>
-  section(
-    source.locale.t('defects.title'),
-    defectTable(source, sortDefects(source.records.defects)),
-  );
-
-export const openDefects = (source: ReportSource): Row[] =>
-  section(source.locale.t('defects.openTitle'), defectTable(source, withStatus(source, 'open')));
-
-const defectWithPhotos = (source: ReportSource, defect: Defect): Row[] => {
-  const {t} = source.locale;
-  const [about, severity, status] = defectStacks(source, defect);
-  const photos = photoRows(photosWithIds(source, defect.photoIds), source.locale);
-  const cells = [
-    cell(SHARES.defect, about),
-    cell(SHARES.severity, [text(t('defects.severity'), 'label'), ...severity]),
-    cell(SHARES.status, [text(t('common.status'), 'label'), ...status]),
-  ];
-  const rows: Row[] = [{cells, above: 8, below: 0, keepWithNext: photos.length > 0}, ...photos];
-  return rows.map((row, index) =>
-    index === rows.length - 1 ? {...row, below: 8, rule: 'rule'} : row,
-  );
+/** Null except in the full report, the only type with a photo section to refer to. */
+const formatPhotoReferences = (
+  source: ReportSource,
+  photoIds: readonly (string | null)[],
+): string | null => {
+  if (source.type !== 'full') {
+    return null;
+  }
+  return selectPhotos(source, photoIds)
+    .map(({number}) => source.locale.t('report.photoNumber', {number}))
+    .join(', ');
 };
 
-export const defectsWithPhotos = (source: ReportSource): Row[] => {
-  const rowsOf = (status: DefectStatus): Row[] =>
-    withStatus(source, status).flatMap(defect => defectWithPhotos(source, defect));
-  return [
-    ...section(source.locale.t('defects.openTitle'), rowsOf('open')),
-    ...section(source.locale.t('defects.resolvedTitle'), rowsOf('resolved')),
-  ];
-};
-
-export const readings = (source: ReportSource): Row[] => {
-  const {t, format, readingNames} = source.locale;
-  const columns = [
-    {title: t('readings.name'), share: 0.48},
-    {title: t('report.time'), share: 0.28},
-    {title: t('readings.value'), share: 0.24, align: 'right' as const},
-  ];
-  const rows = source.records.readings.map(reading => [
-    [
-      text(readingNames.toText(reading.name)),
-      text(reading.note, 'note'),
-      photoReference(source, [reading.photoId]),
+const buildDefectRow = (source: ReportSource, defect: Defect): Row => {
+  const {t, format} = source.locale;
+  const isOpen = defect.status === 'open';
+  const isUrgent = isOpen && defect.severity === 'critical';
+  return createTableRow({
+    subject: [
+      createText(defect.title, 'strong'),
+      createText(defect.description),
+      createText(formatPhotoReferences(source, defect.photoIds), 'note'),
     ],
-    [text(format.moment(reading.recordedAt))],
-    [text(format.reading(reading), 'strong')],
-  ]);
-  return section(t('readings.title'), table(columns, rows));
+    detail: [createText(t(`severities.${defect.severity}`), isUrgent ? 'alert' : 'body')],
+    value: [
+      createText(t(`defectStatus.${defect.status}`), isOpen ? 'strong' : 'body'),
+      createText(defect.resolvedAt && format.day(getLocalDate(defect.resolvedAt)), 'note'),
+    ],
+  });
 };
 
-export const materials = ({locale: {t, format}, records}: ReportSource): Row[] => {
-  const columns = [
-    {title: t('materials.name'), share: 0.48},
-    {title: t('materials.partNumber'), share: 0.28},
-    {title: t('materials.quantity'), share: 0.24, align: 'right' as const},
+/** The defect's row followed by its photos, with one rule below them all. */
+const buildDefectWithPhotos = (source: ReportSource, defect: Defect): Row[] => {
+  const photoRows = buildPhotoRows({photos: selectPhotos(source, defect.photoIds)}, source.locale);
+  const {cells} = buildDefectRow(source, defect);
+  const rows: Row[] = [
+    {cells, above: 8, below: 0, keepWithNext: photoRows.length > 0},
+    ...photoRows,
   ];
-  const rows = records.materials.map(material => [
-    [text(material.name)],
-    [text(material.partNumber)],
-    [text(format.quantity(material), 'strong')],
-  ]);
-  return section(t('materials.title'), table(columns, rows));
+  return rows.map((row, index) =>
+    index === rows.length - 1 ? {...row, below: 10, rule: 'rule'} : row,
+  );
+};
+
+const buildDefectTable = ({locale: {t}}: ReportSource, rows: readonly Row[]): Row[] =>
+  createTable(
+    {subject: t('categories.defect'), detail: t('defects.severity'), value: t('common.status')},
+    rows,
+  );
+
+export const buildAllDefectsSection = (source: ReportSource): Row[] => {
+  const rows = sortDefects(source.records.defects).map(defect => buildDefectRow(source, defect));
+  return createSection(source.locale.t('defects.title'), buildDefectTable(source, rows));
+};
+
+export const buildOpenDefectsSection = (source: ReportSource): Row[] => {
+  const rows = selectDefects(source, 'open').map(defect => buildDefectRow(source, defect));
+  return createSection(source.locale.t('defects.openTitle'), buildDefectTable(source, rows));
+};
+
+export const buildDefectPhotoSections = (source: ReportSource): Row[] => {
+  const buildTable = (status: DefectStatus): Row[] =>
+    buildDefectTable(
+      source,
+      selectDefects(source, status).flatMap(defect => buildDefectWithPhotos(source, defect)),
+    );
+  return [
+    ...createSection(source.locale.t('defects.openTitle'), buildTable('open')),
+    ...createSection(source.locale.t('defects.resolvedTitle'), buildTable('resolved')),
+  ];
+};
+
+export const buildReadingsSection = (source: ReportSource): Row[] => {
+  const {t, format, readingNames} = source.locale;
+  const titles = {
+    subject: t('readings.name'),
+    detail: t('report.time'),
+    value: t('readings.value'),
+  };
+  const rows = source.records.readings.map(reading =>
+    createTableRow({
+      subject: [
+        createText(readingNames.toText(reading.name)),
+        createText(
+          joinPresent([reading.note, formatPhotoReferences(source, [reading.photoId])]),
+          'note',
+        ),
+      ],
+      detail: [createText(format.moment(reading.recordedAt))],
+      value: [createText(format.reading(reading), 'strong')],
+    }),
+  );
+  return createSection(t('readings.title'), createTable(titles, rows));
+};
+
+export const buildMaterialsSection = ({locale: {t, format}, records}: ReportSource): Row[] => {
+  const titles = {
+    subject: t('materials.name'),
+    detail: t('materials.partNumber'),
+    value: t('materials.quantity'),
+  };
+  const rows = records.materials.map(material =>
+    createTableRow({
+      subject: [createText(material.name)],
+      detail: [createText(material.partNumber)],
+      value: [createText(format.quantity(material), 'strong')],
+    }),
+  );
+  return createSection(t('materials.title'), createTable(titles, rows));
 };

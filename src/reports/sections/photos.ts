@@ -1,68 +1,31 @@
-import type {Locale} from '../../i18n/locale';
-import {PHOTO_CATEGORIES, type Photo} from '../../types/photo';
-import {splitIntoChunks} from '../../utils/collections';
+import {PHOTO_CATEGORIES, type Photo, type PhotoCategory} from '../../types/photo';
 import {findPhotoPairs} from '../../utils/photoPairs';
-import {joinPresent} from '../../utils/text';
 import type {Row} from '../model';
-import {gap, grid, image, section, text, type Stack} from '../parts';
+import {createSection} from '../parts';
 import type {ReportSource} from '../source';
+import {buildPhotoRows} from './photoGrid';
 
-/** Three rows of landscape photos fit a page, or two rows of portrait ones. */
-const PHOTO_ROOM = {width: 268, height: 300};
-const CHECKSUM_CHARACTERS = 12;
+const selectUnpairedPhotos = (photos: readonly Photo[], category: PhotoCategory): Photo[] => {
+  const pairedPhotos = new Set(findPhotoPairs(photos).flat());
+  return photos.filter(photo => photo.category === category && !pairedPhotos.has(photo));
+};
 
-const caption = (photo: Photo, {t, format}: Locale): Stack => [
-  gap(4),
-  text(
-    joinPresent([
-      t('report.photoNumber', {number: photo.number}),
-      t(`categories.${photo.category}`),
-    ]),
-    'strong',
-  ),
-  text(photo.integrity !== 'intact' && t(`integrity.${photo.integrity}`), 'alert'),
-  text(photo.comment),
-  text(joinPresent([format.photoTime(photo), format.position(photo)]), 'note'),
-  text(`${t('photos.checksum')} ${photo.sha256.slice(0, CHECKSUM_CHARACTERS)}`, 'note'),
-];
+export const buildAllPhotosSection = ({locale, records}: ReportSource): Row[] => {
+  const pairs = findPhotoPairs(records.photos);
+  const photos = PHOTO_CATEGORIES.flatMap(category =>
+    selectUnpairedPhotos(records.photos, category),
+  );
+  return createSection(locale.t('photos.title'), buildPhotoRows({pairs, photos}, locale));
+};
 
-/** Two to a row, with their captions level. */
-export const photoRows = (photos: readonly Photo[], locale: Locale): Row[] =>
-  splitIntoChunks(photos, 2).flatMap(pair => {
-    const pictures = pair.map(photo =>
-      photo.reportPath ? image(photo.reportPath, photo, PHOTO_ROOM) : null,
-    );
-    const height = Math.max(...pictures.map(picture => picture?.height ?? 0));
-    const stacks = pair.map((photo, index): Stack => {
-      const picture = pictures[index];
-      return [
-        picture ? {...picture, height} : text(locale.t('photos.noPicture')),
-        ...caption(photo, locale),
-      ];
-    });
-    return grid(2, stacks, 10);
+export const buildPhotoCategorySections = ({locale, records}: ReportSource): Row[] => {
+  const pairs = findPhotoPairs(records.photos);
+  const categorySections = PHOTO_CATEGORIES.flatMap(category => {
+    const photos = selectUnpairedPhotos(records.photos, category);
+    return createSection(locale.t(`categories.${category}`), buildPhotoRows({photos}, locale));
   });
-
-const arrange = (photos: readonly Photo[]): {paired: Photo[]; groups: Photo[][]} => {
-  const paired = findPhotoPairs(photos).flat();
-  const single = photos.filter(photo => !paired.includes(photo));
-  return {
-    paired,
-    groups: PHOTO_CATEGORIES.map(category => single.filter(photo => photo.category === category)),
-  };
-};
-
-export const allPhotos = ({locale, records}: ReportSource): Row[] => {
-  const {paired, groups} = arrange(records.photos);
-  return section(locale.t('photos.title'), photoRows([...paired, ...groups.flat()], locale));
-};
-
-export const photosByCategory = ({locale, records}: ReportSource): Row[] => {
-  const {paired, groups} = arrange(records.photos);
   return [
-    ...section(locale.t('photos.pair'), photoRows(paired, locale)),
-    ...PHOTO_CATEGORIES.flatMap((category, index) =>
-      section(locale.t(`categories.${category}`), photoRows(groups[index] ?? [], locale)),
-    ),
+    ...createSection(locale.t('photos.pair'), buildPhotoRows({pairs}, locale)),
+    ...categorySections,
   ];
 };
