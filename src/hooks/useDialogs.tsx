@@ -1,40 +1,44 @@
 import {CircleQuestionMark, Info, Trash2, type IconComponent} from '../components/icons';
 import {Button, Dialog, useShowOverlay, type ButtonVariant} from '../components/ui';
+import type {Translate} from '../i18n/locale';
 import type {Tone} from '../theme';
-import {useLocale} from './useLocale';
 
-interface Message {
+interface DialogContent {
   title: string;
   text?: string;
   icon?: IconComponent;
   tone?: Tone;
 }
 
-interface Answer<T> {
+interface DialogButton<T> {
   value: T;
   label: string;
   variant?: ButtonVariant;
 }
 
 export interface Dialogs {
-  /** Null when dismissed with Android's Back. */
-  showQuestion<T>(message: Message, answers: readonly Answer<T>[]): Promise<T | null>;
-  /** Asks before something is lost. `action` is the label of the button that goes ahead. */
-  confirmDestructive(message: Message & {action?: string; keep?: string}): Promise<boolean>;
-  showMessage(message: Message): Promise<unknown>;
+  /** Resolves to the pressed button's `value`, or null on Android's Back. */
+  showQuestion<T>(content: DialogContent, buttons: readonly DialogButton<T>[]): Promise<T | null>;
+  confirmDestructive(
+    content: DialogContent & {confirmLabel?: string; cancelLabel?: string},
+  ): Promise<boolean>;
+  showMessage(content: DialogContent): Promise<unknown>;
 }
 
-export const useDialogs = (): Dialogs => {
-  const {t} = useLocale();
-  const present = useShowOverlay();
+/** `t` sets the language of the default button labels. */
+export const useDialogs = (t: Translate): Dialogs => {
+  const showOverlay = useShowOverlay();
 
-  const showQuestion = <T,>(message: Message, answers: readonly Answer<T>[]): Promise<T | null> =>
-    present<T>(close => (
+  const showQuestion = <T,>(
+    content: DialogContent,
+    buttons: readonly DialogButton<T>[],
+  ): Promise<T | null> =>
+    showOverlay<T>(close => (
       <Dialog
         icon={CircleQuestionMark}
-        {...message}
+        {...content}
         onDismiss={() => close(null)}
-        buttons={answers.map(({value, ...button}) => (
+        buttons={buttons.map(({value, ...button}) => (
           <Button key={button.label} {...button} grow large onPress={() => close(value)} />
         ))}
       />
@@ -43,18 +47,18 @@ export const useDialogs = (): Dialogs => {
   return {
     showQuestion,
     confirmDestructive: async ({
-      action = t('common.delete'),
-      keep = t('common.cancel'),
-      ...message
-    }) =>
-      Boolean(
-        await showQuestion({icon: Trash2, tone: 'red', ...message}, [
-          {value: false, label: keep},
-          {value: true, label: action, variant: 'danger'},
-        ]),
-      ),
-    showMessage: message =>
-      showQuestion({icon: Info, ...message}, [
+      confirmLabel = t('common.delete'),
+      cancelLabel = t('common.cancel'),
+      ...content
+    }) => {
+      const answer = await showQuestion({icon: Trash2, tone: 'red', ...content}, [
+        {value: false, label: cancelLabel},
+        {value: true, label: confirmLabel, variant: 'danger'},
+      ]);
+      return answer === true;
+    },
+    showMessage: content =>
+      showQuestion({icon: Info, ...content}, [
         {value: null, label: t('common.ok'), variant: 'primary'},
       ]),
   };

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {PhotoCategory} from '../types/photo';
 
 export type TabRoutes = {Jobs: undefined; Settings: undefined};
 
@@ -25,7 +26,8 @@ export type JobRoutes = {
   /** `forRecord`: opened from that form, which links what is taken. */
   Camera: OfJob<{beforePhotoId?: string; forRecord?: 'defect' | 'reading'}>;
   PhotoGrid: OfJob;
-  PhotoDetail: OfJob<{photoId: string}>;
+  /** `category` limits Previous and Next to the grid's filter. */
+  PhotoDetail: OfJob<{photoId: string; category?: PhotoCategory}>;
   PhotoForm: OfJob<{photoId: string}>;
   Markup: OfJob<{photoId: string}>;
   SignOff: OfJob;

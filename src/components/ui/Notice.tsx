@@ -20,7 +20,7 @@ const Notice: FC<Props> = ({text, tone = 'blue', icon: Icon = ICONS[tone], child
   const {fill, text: color} = tones[tone];
   return (
     <Flex gap="sm" style={[styles.notice, {backgroundColor: fill, borderColor: color}]}>
-      <Flex row gap="md">
+      <Flex row gap="md" role={tone === 'red' ? 'alert' : undefined} aria-live="polite">
         <Icon size={size.icon} color={color} />
         <ThemedText style={{color}}>{text}</ThemedText>
       </Flex>

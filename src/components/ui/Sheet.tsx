@@ -15,22 +15,28 @@ interface Props {
   onClose(): void;
   /** Buttons, pinned. */
   footer?: ReactNode;
+  /** Takes the full screen height, for `children` that scroll by themselves. */
+  fullHeight?: boolean;
   children: ReactNode;
 }
 
-const Sheet: FC<Props> = ({title, closeLabel, onClose, footer, children}) => (
+const Sheet: FC<Props> = ({title, closeLabel, onClose, footer, fullHeight, children}) => (
   <Scrim
     label={title}
     place="foot"
     onDismiss={onClose}
-    style={[styles.sheet, {paddingBottom: useSafeAreaInsets().bottom}]}>
+    style={[
+      styles.sheet,
+      fullHeight && styles.fullHeight,
+      {paddingBottom: useSafeAreaInsets().bottom},
+    ]}>
     <Flex row gap="md" style={styles.head}>
       <ThemedText variant="section" color="heading" role="heading">
         {title}
       </ThemedText>
       <IconButton label={closeLabel} icon={X} onPress={onClose} />
     </Flex>
-    <ScrollContainer>{children}</ScrollContainer>
+    {fullHeight ? children : <ScrollContainer>{children}</ScrollContainer>}
     {!!footer && (
       <Flex row wrap gap="sm" style={styles.footer}>
         {footer}
@@ -41,6 +47,7 @@ const Sheet: FC<Props> = ({title, closeLabel, onClose, footer, children}) => (
 
 const styles = StyleSheet.create({
   sheet: {maxWidth: 560, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet},
+  fullHeight: {flex: 1},
   head: {
     justifyContent: 'space-between',
     paddingHorizontal: space.lg,

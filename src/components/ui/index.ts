@@ -31,3 +31,5 @@ export {default as ThemedText} from './ThemedText';
 export {buttonVariants, type ButtonVariant} from './buttonVariants';
 export {OverlayHost, useShowOverlay} from './overlays';
 export {ToastHost, useToast} from './toasts';
+export {default as ValueRow} from './ValueRow';
+export {default as VirtualList, type VirtualListHandle} from './VirtualList';

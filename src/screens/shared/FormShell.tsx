@@ -11,7 +11,7 @@ import {useStack} from '../routes';
 import DetailShell from './DetailShell';
 
 /** After a save the form closes, unless it is told where else to go, or to stay and show an error. */
-type AfterSave = void | 'stay' | (() => void);
+export type AfterSave = void | 'stay' | (() => void);
 
 interface Props<Values extends FieldValues, Input> {
   form: DraftForm<Values, Input>;
@@ -38,7 +38,7 @@ const FormShell = <Values extends FieldValues, Input>({
   const {t} = useLocale();
   const navigation = useStack();
   const toast = useToast();
-  const {confirmDestructive} = useDialogs();
+  const {confirmDestructive} = useDialogs(t);
   const {run} = useAction();
   const leave = useLeaveGuard(form.changed);
 

@@ -1,37 +1,52 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {History} from '../../components/icons';
-import {Flex, Touchable, ThemedText} from '../../components/ui';
+import {Flex, ThemedText, Touchable} from '../../components/ui';
 import {colors, radius, size, space} from '../../theme';
 import {createSearch} from '../../utils/search';
 
 interface Props<T> {
+  /** The form field whose text is the search query and receives the picked item's title. */
+  name: string;
   /** Newest first. */
   items: readonly T[] | undefined;
-  /** Must be the same function at every render. */
+  /** Must keep its identity between renders. */
   getLabels(item: T): [title: string, detail: string | null];
-  query: string;
   onPick(item: T): void;
 }
 
-const SHOWN = 3;
+const MAX_SUGGESTIONS = 3;
 
-/** Earlier entries that match what is typed so far; the latest ones while nothing is. */
-const Suggestions = <T,>({items, getLabels, query, onPick}: Props<T>): ReactElement => {
-  const find = useMemo(() => createSearch(items ?? [], getLabels), [items, getLabels]);
+/** Items that match the field's text. Hidden while the text is an initial or a picked value. */
+const Suggestions = <T,>({name, items, getLabels, onPick}: Props<T>): ReactElement | null => {
+  const {setValue} = useFormContext();
+  const text: string = useWatch({name});
+  const [acceptedText, setAcceptedText] = useState(text);
+  const searchItems = useMemo(() => createSearch(items ?? [], getLabels), [items, getLabels]);
+
+  const pickItem = (item: T, title: string): void => {
+    setValue(name, title, {shouldValidate: true});
+    setAcceptedText(title);
+    onPick(item);
+  };
+
+  if (text !== '' && text === acceptedText) {
+    return null;
+  }
   return (
     <>
-      {find(query, SHOWN).map((item, index) => {
+      {searchItems(text, MAX_SUGGESTIONS).map((item, index) => {
         const [title, detail] = getLabels(item);
         return (
-          <Touchable key={index} onPress={() => onPick(item)} style={styles.row}>
+          <Touchable key={index} onPress={() => pickItem(item, title)} style={styles.row}>
             <History size={size.smallIcon} color={colors.primaryDeep} />
             <Flex fill>
-              <ThemedText variant="label" color="primaryDeep" numberOfLines={1}>
+              <ThemedText variant="label" color="primaryDeep" numberOfLines={2}>
                 {title}
               </ThemedText>
-              {!!detail && (
-                <ThemedText variant="caption" color="secondary" numberOfLines={1}>
+              {detail !== null && (
+                <ThemedText variant="caption" color="secondary" numberOfLines={2}>
                   {detail}
                 </ThemedText>
               )}

@@ -14,8 +14,7 @@ export interface JobScreenProps<Name extends keyof JobRoutes = 'JobDetail'> {
   params: JobRoutes[Name];
 }
 
-export interface PhotoScreenProps {
-  overview: JobOverview;
+export interface PhotoScreenProps extends JobScreenProps<'PhotoDetail'> {
   photo: Photo;
 }
 
@@ -46,7 +45,7 @@ export const withPhoto = (Content: FC<PhotoScreenProps>): RouteScreen<'PhotoDeta
   withJob<'PhotoDetail'>(function PhotoScreen({overview, params}) {
     const query = usePhoto(params);
     return query.data ? (
-      <Content overview={overview} photo={query.data} />
+      <Content overview={overview} params={params} photo={query.data} />
     ) : (
       <LoadingScreen query={query} />
     );

@@ -1,0 +1,4 @@
+import {createQueryHook} from '../cache';
+import {readJobRecords} from './records';
+
+export const useJobRecords = createQueryHook('jobRecords', readJobRecords, jobId => jobId);
