@@ -9,10 +9,10 @@ import {
   type PixelPoint,
 } from './paintContext';
 import {gapToBox, gapToShape, getHandles, moveShape, resizeShape} from './geometry';
-import {followGrip, gripOf, onPicture, getPlacement, type Grip, type Viewport} from './viewport';
+import {applyPinch, getPinch, onPicture, getPlacement, type Pinch, type Viewport} from './viewport';
 
 /** How far from a line or handle a gloved finger may land, in points of the screen. */
-export const REACH = 28;
+export const HIT_RADIUS = 28;
 /** A finger that moves less than this has tapped. */
 const TAP_SLOP = 8;
 
@@ -36,7 +36,7 @@ export interface Finger extends PixelPoint {
 
 type Hold =
   | {kind: 'none' | 'spent'}
-  | {kind: 'two'; grip: Grip; view: Viewport}
+  | {kind: 'two'; pinch: Pinch; view: Viewport}
   | {
       kind: 'one';
       id: number;
@@ -60,13 +60,13 @@ export interface GestureState {
 
 export type GestureResult =
   | {kind: 'drawn' | 'changed'; shape: Shape}
-  | {kind: 'tapped'; at: PixelPoint; reach: number};
+  | {kind: 'tapped'; at: PixelPoint; hitRadius: number};
 
 const grab = (
   context: PaintContext,
   shape: Shape,
   spot: PixelPoint,
-  reach: number,
+  hitRadius: number,
 ): {shape: Shape; handle: number | null} | null => {
   'worklet';
   const handles = getHandles(context, shape);
@@ -74,12 +74,12 @@ const grab = (
   const nearest = Math.min(...gaps);
   const middle = between(handles[0] as PixelPoint, handles[handles.length / 2] as PixelPoint, 0.5);
   // The middle counts as a handle too, or a small shape could never be moved.
-  if (nearest <= reach && nearest < distance(middle, spot)) {
+  if (nearest <= hitRadius && nearest < distance(middle, spot)) {
     return {shape, handle: gaps.indexOf(nearest)};
   }
   const gap =
     shape.kind === 'arrow' ? gapToShape(context, shape, spot) : gapToBox(spot, boxAround(handles));
-  return gap <= reach ? {shape, handle: null} : null;
+  return gap <= hitRadius ? {shape, handle: null} : null;
 };
 
 const extendDraft = (
@@ -121,10 +121,10 @@ export const trackPointers = (
   const {hold, view} = live;
   const [first, second] = fingers;
   if (first && second && editable) {
-    const grip = gripOf(first, second);
+    const pinch = getPinch(first, second);
     return hold.kind === 'two'
-      ? {...live, view: followGrip(hold.view, hold.grip, grip, context, canvasSize)}
-      : abandon(live, {kind: 'two', grip, view});
+      ? {...live, view: applyPinch(hold.view, hold.pinch, pinch, context, canvasSize)}
+      : abandon(live, {kind: 'two', pinch, view});
   }
 
   const finger = hold.kind === 'one' ? fingers.find(({id}) => id === hold.id) : first;
@@ -134,7 +134,8 @@ export const trackPointers = (
   const placement = getPlacement(view, context, canvasSize);
   const spot = onPicture(finger, placement);
   if (hold.kind !== 'one') {
-    const grabbed = live.selected && grab(context, live.selected, spot, REACH / placement.scale);
+    const grabbed =
+      live.selected && grab(context, live.selected, spot, HIT_RADIUS / placement.scale);
     return {
       ...live,
       lastTouch: spot,
@@ -178,7 +179,7 @@ export const getGestureResult = (scene: Scene, live: GestureState): GestureResul
     ? {
         kind: 'tapped',
         at: hold.start,
-        reach: REACH / getPlacement(live.view, context, canvasSize).scale,
+        hitRadius: HIT_RADIUS / getPlacement(live.view, context, canvasSize).scale,
       }
     : {
         kind: 'drawn',

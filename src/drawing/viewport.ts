@@ -15,8 +15,8 @@ export interface Placement extends PixelPoint {
 }
 
 /** Two fingers on the stage. */
-export interface Grip {
-  middle: PixelPoint;
+export interface Pinch {
+  midpoint: PixelPoint;
   span: number;
 }
 
@@ -53,29 +53,29 @@ export const onPicture = (onStage: PixelPoint, {x, y, scale}: Placement): PixelP
   return {x: (onStage.x - x) / scale, y: (onStage.y - y) / scale};
 };
 
-export const gripOf = (a: PixelPoint, b: PixelPoint): Grip => {
+export const getPinch = (a: PixelPoint, b: PixelPoint): Pinch => {
   'worklet';
-  return {middle: between(a, b, 0.5), span: Math.max(1, distance(a, b))};
+  return {midpoint: between(a, b, 0.5), span: Math.max(1, distance(a, b))};
 };
 
 /** The spot that was between the fingers stays between them. */
-export const followGrip = (
+export const applyPinch = (
   view: Viewport,
-  from: Grip,
-  to: Grip,
+  from: Pinch,
+  to: Pinch,
   picture: PixelSize,
   canvasSize: PixelSize,
 ): Viewport => {
   'worklet';
   const placement = getPlacement(view, picture, canvasSize);
-  const held = onPicture(from.middle, placement);
+  const held = onPicture(from.midpoint, placement);
   const zoom = clamp((view.zoom * to.span) / from.span, 1, MAX_ZOOM);
   const scale = (placement.scale * zoom) / view.zoom;
   return {
     zoom,
     centre: {
-      x: held.x + (canvasSize.width / 2 - to.middle.x) / scale,
-      y: held.y + (canvasSize.height / 2 - to.middle.y) / scale,
+      x: held.x + (canvasSize.width / 2 - to.midpoint.x) / scale,
+      y: held.y + (canvasSize.height / 2 - to.midpoint.y) / scale,
     },
   };
 };
