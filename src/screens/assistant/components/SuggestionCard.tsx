@@ -1,0 +1,57 @@
+import {useState, type FC} from 'react';
+import {Button, Flex, Input, Panel, ThemedText} from '../../../components/ui';
+import {requiredText} from '../../../data/inputFields';
+import {useLocale} from '../../../hooks/useLocale';
+
+interface Props {
+  initialText: string;
+  /** Tells the user where Apply writes. */
+  targetHint: string;
+  onApply(text: string): void;
+  onDiscard(): void;
+}
+
+const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}) => {
+  const locale = useLocale();
+  const {t} = locale;
+  const [text, setText] = useState(initialText);
+  const [isEditing, setIsEditing] = useState(false);
+  const parsed = requiredText(locale, 'prose').safeParse(text);
+
+  return (
+    <Panel>
+      {isEditing ? (
+        <Input
+          multiline
+          autoFocus
+          label={t('assistant.suggestion')}
+          value={text}
+          onChangeText={setText}
+          error={parsed.error?.issues[0]?.message}
+        />
+      ) : (
+        <>
+          <ThemedText variant="label" color="primaryDeep">
+            {t('assistant.suggestion')}
+          </ThemedText>
+          <ThemedText aria-live="polite">{text}</ThemedText>
+        </>
+      )}
+      <ThemedText variant="caption" color="secondary">
+        {targetHint}
+      </ThemedText>
+      <Flex row wrap gap="sm">
+        <Button grow label={t('common.discard')} onPress={onDiscard} />
+        {!isEditing && <Button grow label={t('common.edit')} onPress={() => setIsEditing(true)} />}
+        <Button
+          grow
+          variant="primary"
+          label={t('common.apply')}
+          onPress={() => (parsed.success ? onApply(parsed.data) : setIsEditing(true))}
+        />
+      </Flex>
+    </Panel>
+  );
+};
+
+export default SuggestionCard;

@@ -1,0 +1,150 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, type FC} from 'react';
+import {FormProvider, useController, useForm} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {Check, Eraser} from '../../../components/icons';
+import {Button, Flex, RadioGroup, ScrollContainer, ThemedText} from '../../../components/ui';
+import {
+  createSignatureFormSchema,
+  saveSignature,
+  type SignatureInput,
+} from '../../../data/signatures/signing';
+import {useRuntime, useSetting} from '../../../hooks/runtime';
+import {useLocalizedAction} from '../../../hooks/useLocalizedAction';
+import type {Locale} from '../../../i18n/locale';
+import {space} from '../../../theme';
+import type {JobRecords} from '../../../types/jobRecords';
+import {SIGNER_ROLES, type SignerRole} from '../../../types/report';
+import FormInput from '../../shared/FormInput';
+import CustomerPage from './CustomerPage';
+import SignaturePad from './SignaturePad';
+
+interface Props {
+  locale: Locale;
+  /** The content that the summary showed. */
+  records: JobRecords;
+  initialRole: SignerRole;
+  onDirtyChange(hasStrokes: boolean): void;
+  onSaved(role: SignerRole): void;
+  onBack(): void;
+}
+
+const SignatureStep: FC<Props> = ({
+  locale,
+  records,
+  initialRole,
+  onDirtyChange,
+  onSaved,
+  onBack,
+}) => {
+  const {t} = locale;
+  const {repository} = useRuntime();
+  const {run, busy} = useLocalizedAction(t);
+  const defaultNames = {
+    customer: records.job.contactName ?? '',
+    technician: useSetting('technicianName') ?? '',
+    other: '',
+  };
+  const form = useForm<SignatureInput>({
+    resolver: zodResolver(createSignatureFormSchema(locale)),
+    defaultValues: {role: initialRole, signerName: defaultNames[initialRole], strokes: []},
+  });
+  const {control} = form;
+  const role = useController({control, name: 'role'}).field;
+  const {
+    field: strokes,
+    fieldState: {error: strokeError},
+  } = useController({control, name: 'strokes'});
+  const hasStrokes = strokes.value.length > 0;
+
+  useEffect(() => onDirtyChange(hasStrokes), [onDirtyChange, hasStrokes]);
+
+  /** A prefilled name follows the role; a typed name is kept. */
+  const changeRole = (newRole: SignerRole): void => {
+    if (['', defaultNames[role.value]].includes(form.getValues('signerName'))) {
+      form.setValue('signerName', defaultNames[newRole], {
+        shouldValidate: form.formState.isSubmitted,
+      });
+    }
+    role.onChange(newRole);
+  };
+
+  const submitForm = form.handleSubmit(async input => {
+    await saveSignature(repository, records, input, locale.language.code);
+    onSaved(input.role);
+  });
+
+  return (
+    <CustomerPage
+      locale={locale}
+      title={t('customer.signature')}
+      stepNumber={2}
+      onBack={onBack}
+      footer={
+        <>
+          <Button
+            grow
+            large
+            icon={Eraser}
+            label={t('customer.clear')}
+            disabled={!hasStrokes}
+            onPress={() => strokes.onChange([])}
+          />
+          <Button
+            grow
+            large
+            variant="primary"
+            icon={Check}
+            label={t('common.save')}
+            busy={busy}
+            onPress={() => run(submitForm)}
+          />
+        </>
+      }>
+      <ScrollContainer>
+        <RadioGroup
+          label={t('customer.role')}
+          options={SIGNER_ROLES.map(value => ({value, label: t(`roles.${value}`)}))}
+          value={role.value}
+          onChange={changeRole}
+        />
+        <FormProvider {...form}>
+          <FormInput
+            control={control}
+            name="signerName"
+            label={t('customer.name')}
+            required
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </FormProvider>
+        <ThemedText variant="strong" color="heading">
+          {t('customer.statement')}
+        </ThemedText>
+      </ScrollContainer>
+      {/* Outside the scroll view, so that a stroke never scrolls the page. */}
+      <Flex gap="xs" style={styles.padArea}>
+        <SignaturePad
+          accessibilityLabel={t('customer.pad')}
+          strokes={strokes.value}
+          hasError={strokeError !== undefined}
+          onStroke={stroke => strokes.onChange([...form.getValues('strokes'), stroke])}
+        />
+        <ThemedText
+          variant="caption"
+          centred
+          aria-live="polite"
+          color={strokeError ? 'dangerText' : 'secondary'}>
+          {strokeError?.message ?? t('customer.padHint')}
+        </ThemedText>
+      </Flex>
+    </CustomerPage>
+  );
+};
+
+const styles = StyleSheet.create({
+  padArea: {height: '50%', paddingHorizontal: space.sm, paddingBottom: space.md},
+});
+
+export default SignatureStep;
