@@ -11,6 +11,9 @@ const TABS = [
   {name: 'Settings', label: 'settings.title', Icon: Settings},
 ] as const;
 
+const ACTIVE_COLOR = 'primaryDeep';
+const INACTIVE_COLOR = 'secondary';
+
 const TabBar: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
   const {t} = useLocale();
   return (
@@ -18,7 +21,7 @@ const TabBar: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
       <Flex row role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
         {TABS.map(({name, label, Icon}) => {
           const current = state.routes[state.index]?.name === name;
-          const ink = current ? 'primaryDeep' : 'secondary';
+          const color = current ? ACTIVE_COLOR : INACTIVE_COLOR;
           return (
             <Touchable
               key={name}
@@ -27,9 +30,9 @@ const TabBar: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
               <View style={[styles.lozenge, current && styles.current]}>
-                <Icon size={size.icon} color={colors[ink]} />
+                <Icon size={size.icon} color={colors[color]} />
               </View>
-              <ThemedText variant="badge" color={ink} maxFontSizeMultiplier={1.5}>
+              <ThemedText variant="badge" color={color} maxFontSizeMultiplier={1.5}>
                 {t(label)}
               </ThemedText>
             </Touchable>
