@@ -13,6 +13,8 @@ export const deviceStateSchema = z.strictObject({
   camera: z.enum(['ready', 'absent', 'failed']),
   /** The name of the file in `dev/scenes` that the camera shows. */
   scene: z.enum(['fuse-board-old', 'fuse-board-new', 'boiler', 'meter', 'cracked-pipe']),
+  /** Whether each capture moves `scene` on to the next one. */
+  cycleScenes: z.boolean(),
   cameraPermission: permissionSchema,
   locationPermission: permissionSchema,
   libraryPermission: z.enum(['granted', 'refused']),
@@ -42,6 +44,7 @@ export const createDefaultState = (): DeviceState => ({
   connected: true,
   camera: 'ready',
   scene: 'fuse-board-old',
+  cycleScenes: true,
   cameraPermission: 'granted',
   locationPermission: 'granted',
   libraryPermission: 'granted',

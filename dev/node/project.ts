@@ -19,3 +19,13 @@ export const PROJECT_ROOT = findProjectRoot(process.cwd());
 export const requireModule: <T>(id: string) => T = createRequire(
   join(PROJECT_ROOT, 'package.json'),
 );
+
+/**
+ * Loads a TypeScript file, given relative to the project root, and all its imports as CommonJS.
+ * When an ES module imports `src/`, which is CommonJS, tsx evaluates its modules twice, and
+ * `instanceof` then fails for the app's error classes.
+ */
+export const requireSource = <T>(path: string): T => {
+  requireModule('tsx/cjs');
+  return requireModule(`./${path}`);
+};
