@@ -9,6 +9,8 @@ export const deviceStateSchema = z.strictObject({
   clockOffsetMs: z.number(),
   /** An IANA name such as `Europe/Berlin`. */
   timeZone: z.string(),
+  /** The phone's languages, best first. The browser sets these and `timeZone` at launch. */
+  locales: z.array(z.string()),
   connected: z.boolean(),
   camera: z.enum(['ready', 'absent', 'failed']),
   /** The name of the file in `dev/scenes` that the camera shows. */
@@ -41,6 +43,7 @@ export const createDefaultState = (): DeviceState => ({
   diskFull: false,
   clockOffsetMs: 0,
   timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  locales: ['en-GB'],
   connected: true,
   camera: 'ready',
   scene: 'fuse-board-old',

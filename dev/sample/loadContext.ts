@@ -30,7 +30,7 @@ export interface LoadContext extends HeadlessApp {
 /** Like any launch, it reopens the database and empties the temporary directory. */
 export const launchHeadlessApp = async (services: NodeServices): Promise<HeadlessApp> => {
   const repository = await openRepository(services);
-  return {repository, ...(await openStore(repository, services.keyValue, ['en']))};
+  return {repository, ...(await openStore(repository, services.keyValue, services.state.locales))};
 };
 
 export const getAppLocale = ({store}: HeadlessApp): Locale =>

@@ -1,0 +1,52 @@
+import {createRoot, type Root} from 'react-dom/client';
+import App from '../../App.tsx';
+import type {DeviceInfo} from '../server/api.ts';
+import {createControls, type RestartApp} from './controls.ts';
+import DesktopChrome from './panel/DesktopChrome.tsx';
+import {remote} from './remote.ts';
+import {createBrowserServices} from './services/index.ts';
+import {pressBack} from './services/system.ts';
+import {appPhase} from './stateStore.ts';
+
+const getElement = (id: string): HTMLElement => {
+  const element = document.getElementById(id);
+  if (!element) {
+    throw new Error(`index.html has no element with id "${id}"`);
+  }
+  return element;
+};
+
+const mountApp = (info: DeviceInfo): Root => {
+  const services = createBrowserServices(info);
+  const root = createRoot(getElement('app'));
+  appPhase.setValue('active');
+  performance.mark('app-mount');
+  root.render(<App services={services} />);
+  return root;
+};
+
+const handleKeyDown = (event: KeyboardEvent): void => {
+  if (event.key === 'Escape' && !event.repeat) {
+    pressBack();
+  }
+};
+
+export const startPreview = async (): Promise<void> => {
+  const info = await remote.device.getInfo();
+  let appRoot = mountApp(info);
+  const restartApp: RestartApp = async task => {
+    appRoot.unmount();
+    try {
+      await task?.();
+    } finally {
+      appRoot = mountApp(info);
+    }
+  };
+
+  window.device = createControls(restartApp);
+  // Text inputs stop the propagation of key events, so this listens in the capture phase.
+  window.addEventListener('keydown', handleKeyDown, {capture: true});
+  createRoot(getElement('panel')).render(
+    <DesktopChrome controls={window.device} statusBarElement={getElement('status-bar')} />,
+  );
+};
