@@ -16,6 +16,8 @@ export const openDatabase = async (service: SqlService): Promise<Database> => {
   await service.open();
   // Off on every new connection, and without effect inside a transaction.
   await service.execute('PRAGMA foreign_keys = ON');
+  // Overwrites deleted rows, which would otherwise stay readable in the file's free pages.
+  await service.execute('PRAGMA secure_delete = ON');
   const enqueue = createQueue();
 
   return {

@@ -12,7 +12,10 @@ export interface Table<T> {
   find(sql: Sql, id: string): Promise<T | null>;
   /** Refuses when the record has been deleted. */
   get(sql: Sql, id: string): Promise<T>;
+  /** Throws `DomainError('gone')` if no row has this `id`. */
+  requireRow(sql: Sql, id: string): Promise<void>;
   insert(sql: Sql, record: T): Promise<void>;
+  /** Skips undefined `fields`, and does nothing if no row has this `id`. */
   update(sql: Sql, id: string, fields: Partial<T>): Promise<void>;
   remove(sql: Sql, id: string): Promise<void>;
 }
@@ -56,6 +59,9 @@ export const defineTable = <S extends z.ZodObject>(name: string, schema: S): Tab
       }
       return record;
     },
+    requireRow: async (sql, id) => {
+      await table.get(sql, id);
+    },
     insert: async (sql, record) => {
       const row = schema.parse(record);
       const columns = Object.keys(row);
@@ -65,10 +71,15 @@ export const defineTable = <S extends z.ZodObject>(name: string, schema: S): Tab
       );
     },
     update: async (sql, id, fields) => {
-      const row = changeSchema.parse(fields);
-      const assignments = Object.keys(row).map(column => `${column} = ?`);
+      const changes = Object.entries(changeSchema.parse(fields)).filter(
+        ([, value]) => value !== undefined,
+      );
+      if (changes.length === 0) {
+        return;
+      }
+      const assignments = changes.map(([column]) => `${column} = ?`);
       await sql.execute(`UPDATE ${name} SET ${assignments.join(', ')} WHERE id = ?`, [
-        ...Object.values(row).map(toColumn),
+        ...changes.map(([, value]) => toColumn(value)),
         id,
       ]);
     },

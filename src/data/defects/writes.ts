@@ -2,7 +2,7 @@ import {v4 as uuid} from 'uuid';
 import type {Defect, DefectStatus} from '../../types/findings';
 import type {Sql} from '../database';
 import {stillInJob} from '../photos/links';
-import {defectTable} from '../tables';
+import {defectTable, jobTable} from '../tables';
 import type {Repository} from '../repository';
 import type {DefectInput} from './input';
 
@@ -37,14 +37,15 @@ export const saveDefect = (
   {photoIds, ...input}: DefectInput,
 ): Promise<void> =>
   repository.commit([jobId], async sql => {
-    const old = id === null ? undefined : await defectTable.get(sql, id);
+    await jobTable.requireRow(sql, jobId);
+    const existing = id === null ? undefined : await defectTable.get(sql, id);
     const defect = {
       ...input,
-      ...getResolution(repository, input.status, old),
+      ...getResolution(repository, input.status, existing),
       id: id ?? uuid(),
       jobId,
     };
-    await (old ? defectTable.update(sql, defect.id, defect) : defectTable.insert(sql, defect));
+    await (existing ? defectTable.update(sql, defect.id, defect) : defectTable.insert(sql, defect));
     await sql.execute('DELETE FROM defectPhotos WHERE defectId = ?', [defect.id]);
     await linkDefectPhotos(sql, defect.id, await stillInJob(sql, jobId, photoIds));
   });

@@ -1,6 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import type {Material} from '../../types/findings';
-import {materialTable} from '../tables';
+import {jobTable, materialTable} from '../tables';
 import type {Repository} from '../repository';
 import type {MaterialInput} from './input';
 
@@ -10,11 +10,15 @@ export const saveMaterial = (
   id: string | null,
   input: MaterialInput,
 ): Promise<void> =>
-  repository.commit([jobId], sql =>
-    id === null
-      ? materialTable.insert(sql, {...input, id: uuid(), jobId})
-      : materialTable.update(sql, id, input),
-  );
+  repository.commit([jobId], async sql => {
+    if (id === null) {
+      await jobTable.requireRow(sql, jobId);
+      await materialTable.insert(sql, {...input, id: uuid(), jobId});
+    } else {
+      await materialTable.requireRow(sql, id);
+      await materialTable.update(sql, id, input);
+    }
+  });
 
 export const deleteMaterial = (repository: Repository, material: Material): Promise<void> =>
   repository.commit([material.jobId], sql => materialTable.remove(sql, material.id));

@@ -1,7 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import type {Reading} from '../../types/findings';
 import {stillInJob} from '../photos/links';
-import {readingTable} from '../tables';
+import {jobTable, readingTable} from '../tables';
 import type {Repository} from '../repository';
 import type {ReadingInput} from './input';
 
@@ -13,15 +13,14 @@ export const saveReading = (
 ): Promise<void> =>
   repository.commit([jobId], async sql => {
     const [photoId = null] = await stillInJob(sql, jobId, input.photoId ? [input.photoId] : []);
-    await (id === null
-      ? readingTable.insert(sql, {
-          ...input,
-          photoId,
-          id: uuid(),
-          jobId,
-          recordedAt: repository.now(),
-        })
-      : readingTable.update(sql, id, {...input, photoId}));
+    if (id === null) {
+      await jobTable.requireRow(sql, jobId);
+      const recordedAt = repository.now();
+      await readingTable.insert(sql, {...input, photoId, id: uuid(), jobId, recordedAt});
+    } else {
+      await readingTable.requireRow(sql, id);
+      await readingTable.update(sql, id, {...input, photoId});
+    }
   });
 
 export const deleteReading = (repository: Repository, reading: Reading): Promise<void> =>

@@ -17,21 +17,29 @@ import type {Repository} from '../repository';
 export type TimeSpan = Pick<TimeEntry, 'startedAt' | 'endedAt'>;
 
 /**
- * A picked time as a stamp. An untouched one stays exactly as it was, and an
- * entry that was recorded in another zone is corrected in that zone's time.
+ * Converts the picked `localTime` to a timestamp. Returns `previous` if its minute is unchanged.
+ * The UTC offset of `previous` is kept unless the edit crosses a daylight saving change in the
+ * phone's time zone.
  */
 export const resolveEditedTimestamp = (
   repository: Repository,
-  picked: LocalDateTime,
-  before?: Timestamp | null,
+  localTime: LocalDateTime,
+  previous?: Timestamp | null,
 ): Timestamp => {
   const {system} = repository.services;
-  if (before && truncateToMinute(before) === picked) {
-    return before;
+  const inPhoneZone = localToTimestamp(localTime, time => system.utcOffset(time));
+  if (!previous) {
+    return inPhoneZone;
   }
-  return before && system.utcOffset(toEpochMs(before)) !== getUtcOffset(before)
-    ? localToTimestamp(picked, () => getUtcOffset(before))
-    : localToTimestamp(picked, time => system.utcOffset(time));
+  if (truncateToMinute(previous) === localTime) {
+    return previous;
+  }
+  const hasPhoneOffset = (timestamp: Timestamp): boolean =>
+    system.utcOffset(toEpochMs(timestamp)) === getUtcOffset(timestamp);
+  const withPreviousOffset = localToTimestamp(localTime, () => getUtcOffset(previous));
+  return hasPhoneOffset(previous) && !hasPhoneOffset(withPreviousOffset)
+    ? inPhoneZone
+    : withPreviousOffset;
 };
 
 /** Adds an entry by hand or, with an id, corrects one. Either way it is marked as edited. */

@@ -23,15 +23,16 @@ const setStatus = (sql: Sql, jobId: string, status: JobStatus, now: Timestamp): 
     updatedAt: now,
   });
 
-/** Start and Resume. The jobs in `pausing` stop at the same instant. */
+/** Start and Resume. The jobs in `jobIdsToPause` stop at the same instant. */
 export const startTimer = (
   repository: Repository,
   jobId: string,
-  pausing: readonly string[] = [],
+  jobIdsToPause: readonly string[] = [],
 ): Promise<void> =>
-  repository.commit([jobId, ...pausing], async sql => {
+  repository.commit([jobId, ...jobIdsToPause], async sql => {
+    await jobTable.requireRow(sql, jobId);
     const now = repository.now();
-    for (const otherId of pausing) {
+    for (const otherId of jobIdsToPause) {
       await closeOpenEntry(sql, otherId, now);
     }
     if ((await timeEntryTable.select(sql, OPEN_ENTRY, [jobId])).length === 0) {
