@@ -1,12 +1,5 @@
 import {configureStore, type Reducer, type Store} from '@reduxjs/toolkit';
-import {
-  FLUSH,
-  getStoredState,
-  PERSIST,
-  persistReducer,
-  persistStore,
-  REGISTER,
-} from 'redux-persist';
+import {FLUSH, KEY_PREFIX, PERSIST, persistReducer, persistStore, REGISTER} from 'redux-persist';
 import {cache, invalidate} from '../data/cache';
 import {applyPendingSettings} from '../data/settings/pending';
 import type {Repository} from '../data/repository';
@@ -28,6 +21,31 @@ export interface OpenStore {
 }
 
 const STORED_VERSION = 1;
+const SETTINGS_STORAGE_KEY = `${KEY_PREFIX}settings`;
+
+const tryParseJson = (text: unknown): unknown => {
+  try {
+    return JSON.parse(String(text));
+  } catch {
+    return undefined;
+  }
+};
+
+/**
+ * Reads redux-persist's format, an object of JSON strings. Unlike its `getStoredState`, a corrupt
+ * field becomes undefined and the other fields are kept. Undefined if `key` was never written.
+ */
+const readStoredFields = async (
+  storage: KeyValueService,
+  key: string,
+): Promise<object | undefined> => {
+  const text = await storage.getItem(KEY_PREFIX + key);
+  if (text === null) {
+    return undefined;
+  }
+  const fields = Object.entries(tryParseJson(text) ?? {});
+  return Object.fromEntries(fields.map(([name, json]) => [name, tryParseJson(json)]));
+};
 
 /** Rejects if the storage cannot be read, and has then written nothing. */
 export const openStore = async (
@@ -35,36 +53,40 @@ export const openStore = async (
   storage: KeyValueService,
   locales: readonly string[],
 ): Promise<OpenStore> => {
+  // redux-persist logs a failed write and resolves `flush`, so errors are recorded by storage key.
   const writeErrors = new Map<string, unknown>();
+  const recordingStorage: KeyValueService = {
+    ...storage,
+    setItem: (storageKey, value) =>
+      storage.setItem(storageKey, value).catch((error: unknown) => {
+        writeErrors.set(storageKey, error);
+      }),
+  };
 
-  // Left to read by itself, redux-persist takes a slow or failed read for a first
-  // launch, and writes the defaults over the lock and Pro. So it is handed the result.
-  const persisted = async <S extends object>(
+  // redux-persist treats a slow or failed read as a first launch and overwrites the lock and Pro
+  // with defaults. The stored fields are therefore read here and become the initial state.
+  const createPersistedReducer = async <S extends object>(
     key: string,
-    reducerFrom: (stored: object | undefined) => Reducer<S>,
+    createReducer: (stored: object | undefined) => Reducer<S>,
   ): Promise<Reducer<S>> => {
-    const stored = await getStoredState({key, storage}).catch(error =>
-      // Text that is no JSON will be none on a retry either.
-      error instanceof SyntaxError ? {} : Promise.reject(error),
-    );
+    const stored = await readStoredFields(storage, key);
     const config = {
       key,
-      storage,
+      storage: recordingStorage,
       version: STORED_VERSION,
       timeout: 0,
       getStoredState: async () => undefined,
-      writeFailHandler: (error: unknown) => writeErrors.set(key, error),
     };
-    return persistReducer(config, reducerFrom(stored)) as unknown as Reducer<S>;
+    return persistReducer(config, createReducer(stored)) as unknown as Reducer<S>;
   };
 
   const language = pickLanguage(locales).code;
   const store = configureStore({
     reducer: {
-      settings: await persisted('settings', stored =>
+      settings: await createPersistedReducer('settings', stored =>
         createSettingsReducer(readSettings(stored, language)),
       ),
-      draft: await persisted('draft', stored => createDraftReducer(readDraft(stored))),
+      draft: await createPersistedReducer('draft', stored => createDraftReducer(readDraft(stored))),
       [cache.reducerPath]: cache.reducer,
     },
     middleware: defaults =>
@@ -86,19 +108,19 @@ export const openStore = async (
   const enqueue = createQueue();
   const saveSettings = (change: Partial<Settings>): Promise<void> =>
     enqueue(async () => {
-      const before = store.getState().settings;
-      writeErrors.delete('settings');
+      const previous = store.getState().settings;
+      writeErrors.delete(SETTINGS_STORAGE_KEY);
       store.dispatch(settingsChanged(change));
       await persistor.flush();
-      if (writeErrors.has('settings')) {
-        const error = writeErrors.get('settings');
-        store.dispatch(settingsChanged(before));
+      if (writeErrors.has(SETTINGS_STORAGE_KEY)) {
+        const error = writeErrors.get(SETTINGS_STORAGE_KEY);
+        store.dispatch(settingsChanged(previous));
         await persistor.flush();
         throw error;
       }
     });
 
-  // On a full disk they stay pending, and the app still opens.
+  // On a full disk the settings stay pending, and the launch continues.
   await applyPendingSettings(repository, saveSettings).catch(() => undefined);
   return {store, saveSettings};
 };
