@@ -3,7 +3,8 @@ import {ServiceError} from '../services';
 import {DomainError} from './domainError';
 
 export const isDiskFull = (error: unknown): boolean =>
-  error instanceof ServiceError && error.code === 'diskFull';
+  (error instanceof ServiceError && error.code === 'diskFull') ||
+  (error instanceof DomainError && error.code === 'noSpace');
 
 /** The cause of any failure, as a sentence for the user. */
 export const describeError = (error: unknown, t: Translate): string => {

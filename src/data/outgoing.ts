@@ -1,9 +1,10 @@
 import type {Locale} from '../i18n/locale';
 import type {OutgoingFile} from '../services';
 import {buildFileName} from '../utils/fileName';
+import type {ProgressMonitor} from '../utils/progress';
 import {getLocalDate, type Timestamp} from '../utils/timestamp';
 import {joinPresent} from '../utils/text';
-import {removeTempPath, createTempDir} from './tempFiles';
+import {createTempDir, removeOnFailure, removeTempPath} from './tempFiles';
 import {jobTable} from './tables';
 import type {Repository} from './repository';
 
@@ -25,45 +26,58 @@ export interface JobFileLabel {
   extension: Extension;
 }
 
-/** The name, subject and still empty place of a file that goes to a customer. */
-export const outgoingForJob = async (
+/** Names a file for the job's customer and calls `writeFile` with its path. */
+export const createOutgoingJobFile = async (
   repository: Repository,
   {jobId, locale, kind, at, extension}: JobFileLabel,
+  writeFile: (path: string) => Promise<void>,
 ): Promise<OutgoingFile> => {
   const {projectNumber, title} = await jobTable.get(repository.db, jobId);
-  const name = buildFileName(
+  const fileName = buildFileName(
     [kind, projectNumber ?? title, locale.format.day(getLocalDate(at))],
     extension,
   );
+  const path = `${await createTempDir(repository, `outgoing/${jobId}`)}/${fileName}`;
+  await removeOnFailure(repository, path, writeFile(path));
   return {
-    path: `${await createTempDir(repository, `outgoing/${jobId}`)}/${name}`,
+    path,
     mimeType: MIME_TYPES[extension],
     subject: joinPresent([kind, projectNumber, title], ' – '),
   };
 };
 
-export const outgoingCopy = async (
+export const outgoingCopy = (
   repository: Repository,
-  stored: string,
+  storedPath: string,
   label: JobFileLabel,
-): Promise<OutgoingFile> => {
-  const file = await outgoingForJob(repository, label);
-  await repository.services.files.copy(repository.resolvePath(stored), file.path);
-  return file;
-};
+): Promise<OutgoingFile> =>
+  createOutgoingJobFile(repository, label, path =>
+    repository.services.files.copy(repository.resolvePath(storedPath), path),
+  );
 
-/** Zips files of more than one job. */
-export const outgoingZip = async (
+/** Zips `sources` into a file whose owner is ALL_JOBS. */
+export const createOutgoingZip = async (
   repository: Repository,
   sources: readonly string[],
   subject: string,
 ): Promise<OutgoingFile> => {
-  const path = `${await createTempDir(repository, `outgoing/${ALL_JOBS}`)}/${buildFileName(
-    [subject],
-    'zip',
-  )}`;
-  await repository.services.archive.zip(sources, path);
+  const directory = await createTempDir(repository, `outgoing/${ALL_JOBS}`);
+  const path = `${directory}/${buildFileName([subject], 'zip')}`;
+  await removeOnFailure(repository, path, repository.services.archive.zip(sources, path));
   return {path, mimeType: MIME_TYPES.zip, subject};
+};
+
+/** Returns `file`, or removes it and returns null if `monitor` is cancelled. */
+export const discardIfCancelled = async (
+  repository: Repository,
+  file: OutgoingFile,
+  monitor: ProgressMonitor,
+): Promise<OutgoingFile | null> => {
+  if (!monitor.isCancelled()) {
+    return file;
+  }
+  await removeTempPath(repository, file.path);
+  return null;
 };
 
 export const removeOutgoingFiles = (repository: Repository, owner?: string): Promise<void> =>

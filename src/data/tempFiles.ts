@@ -5,6 +5,17 @@ import type {Repository} from './repository';
 export const removeTempPath = (repository: Repository, path: string): Promise<void> =>
   repository.services.files.remove(path).catch(() => undefined);
 
+/** Awaits `operation`, and removes the temporary `path` if it rejects. */
+export const removeOnFailure = <T>(
+  repository: Repository,
+  path: string,
+  operation: Promise<T>,
+): Promise<T> =>
+  operation.catch(async (error: unknown) => {
+    await removeTempPath(repository, path);
+    throw error;
+  });
+
 export const createTempDir = async (
   repository: Repository,
   parent: string = 'work',

@@ -16,11 +16,12 @@ export type ChangeScope = readonly string[] | 'everything';
 
 export interface WritePath {
   /**
-   * The one way in which records and files change. A kill at any point leaves
-   * the old state or the new one.
+   * Changes records and files atomically: a kill at any point leaves the old or the new state.
+   * A function as `scope` receives the result of `change`. The sources of `newFiles` are moved
+   * on success and removed on failure.
    */
   commit<T>(
-    scope: ChangeScope,
+    scope: ChangeScope | ((result: T) => ChangeScope),
     change: (sql: Sql) => Promise<T>,
     newFiles?: readonly NewFile[],
   ): Promise<T>;
@@ -59,40 +60,59 @@ export const createWritePath = (db: Database, files: FileService): WritePath => 
   const enqueue = createQueue();
   const listeners: ((scope: ChangeScope) => void)[] = [];
 
-  // Only listed files are ever removed. A sweep for files without a row would
-  // erase every photo after Android has thrown away a corrupt database.
-  const removeListed = async (): Promise<void> => {
-    const paths = (await db.execute('SELECT path FROM discards')).map(row => String(row.path));
-    for (const path of paths) {
-      await files.remove(`${files.dataDir}/${path}`);
+  const tryRemoveFile = (path: string): Promise<boolean> =>
+    files.remove(path).then(
+      () => true,
+      () => false,
+    );
+
+  // Removes only the paths in `discards`. Removing all unreferenced files would erase every
+  // photo after Android has deleted a corrupt database.
+  const removeDiscardedFiles = async (): Promise<void> => {
+    const removedPaths: string[] = [];
+    for (const {path} of await db.execute('SELECT path FROM discards')) {
+      if (await tryRemoveFile(`${files.dataDir}/${path}`)) {
+        removedPaths.push(String(path));
+      }
     }
-    await unlistDiscards(db, paths);
+    await unlistDiscards(db, removedPaths);
   };
-  // What cannot be removed now stays listed for the next time.
-  const purge = (): Promise<void> => removeListed().catch(() => undefined);
+  // After a failure the paths stay in `discards`, and the next purge retries them.
+  const purgeFiles = (): Promise<void> => removeDiscardedFiles().catch(() => undefined);
+
+  const applyChange = async <T>(
+    change: (sql: Sql) => Promise<T>,
+    newFiles: readonly NewFile[],
+  ): Promise<T> => {
+    const paths = newFiles.map(file => file.path);
+    try {
+      await listPaths(db, 'discards', paths);
+      for (const {from, path} of newFiles) {
+        await files.move(from, `${files.dataDir}/${path}`);
+      }
+      return await db.transaction(async sql => {
+        await unlistDiscards(sql, paths);
+        return change(sql);
+      });
+    } catch (error) {
+      for (const {from} of newFiles) {
+        await tryRemoveFile(from);
+      }
+      throw error;
+    } finally {
+      await purgeFiles();
+    }
+  };
 
   return {
-    commit: (scope, change, newFiles = []) =>
-      enqueue(async () => {
-        const paths = newFiles.map(file => file.path);
-        try {
-          await listPaths(db, 'discards', paths);
-          for (const {from, path} of newFiles) {
-            await files.move(from, `${files.dataDir}/${path}`);
-          }
-          return await db.transaction(async sql => {
-            await unlistDiscards(sql, paths);
-            return change(sql);
-          });
-        } finally {
-          await purge();
-        }
-      }).then(result => {
-        listeners.forEach(listener => listener(scope));
-        return result;
-      }),
+    commit: async (scope, change, newFiles = []) => {
+      const result = await enqueue(() => applyChange(change, newFiles));
+      const changedScope = typeof scope === 'function' ? scope(result) : scope;
+      listeners.forEach(listener => listener(changedScope));
+      return result;
+    },
     runExclusive: enqueue,
-    purge: () => enqueue(purge),
+    purge: () => enqueue(purgeFiles),
     onChange: listener => {
       listeners.push(listener);
     },

@@ -4,24 +4,26 @@ import {DomainError} from '../domainError';
 import {MEGABYTE} from '../space';
 import {BACKUP_LIMITS, MANIFEST} from './format';
 
-const leavesFolder = (path: string): boolean =>
-  /^([/\\]|[a-z]:)/i.test(path) || path.split(/[/\\]/).includes('..');
+const isUnsafePath = (path: string): boolean =>
+  /^(\/|[a-z]:)/i.test(path) || path.split('/').includes('..');
 
 /**
- * Judges a zip by its table of contents, before anything is unpacked. Gives the
- * folder within it that holds the backup: zipping again on a computer adds one.
+ * Validates a zip's `entries` before extraction. Returns the path prefix of the manifest, which
+ * is not empty if the backup was zipped again inside an enclosing directory.
  */
 export const checkEntries = (entries: readonly ArchiveEntry[]): string => {
   if (entries.length > BACKUP_LIMITS.entries) {
     throw new DomainError('backupTooManyFiles', {limit: BACKUP_LIMITS.entries});
   }
-  const seen = new Set<string>();
-  for (const {path, size, isDirectory, isEncrypted} of entries) {
+  const seenPaths = new Set<string>();
+  for (const {path: rawPath, size, isDirectory, isEncrypted} of entries) {
+    // Some Windows programs write backslashes, which Android extracts as separators.
+    const path = rawPath.replace(/\\/g, '/');
     const name = truncateText(path, 80);
     const limit = path.endsWith('.json')
       ? BACKUP_LIMITS.jsonMegabytes
       : BACKUP_LIMITS.fileMegabytes;
-    if (leavesFolder(path) || (!isDirectory && seen.has(path))) {
+    if (isUnsafePath(path) || (!isDirectory && seenPaths.has(path))) {
       throw new DomainError('backupBadName', {name});
     }
     if (isEncrypted) {
@@ -30,12 +32,14 @@ export const checkEntries = (entries: readonly ArchiveEntry[]): string => {
     if (size > limit * MEGABYTE) {
       throw new DomainError('backupOversized', {name, limit});
     }
-    seen.add(path);
+    seenPaths.add(path);
   }
 
-  const [manifest, another] = [...seen].filter(path => `/${path}`.endsWith(`/${MANIFEST}`));
-  if (manifest === undefined || another !== undefined) {
+  const [manifestPath, secondManifestPath] = [...seenPaths].filter(path =>
+    `/${path}`.endsWith(`/${MANIFEST}`),
+  );
+  if (manifestPath === undefined || secondManifestPath !== undefined) {
     throw new DomainError('notABackup');
   }
-  return manifest.slice(0, -MANIFEST.length);
+  return manifestPath.slice(0, -MANIFEST.length);
 };

@@ -1,8 +1,13 @@
+import {v4 as uuid} from 'uuid';
+import {encodeDrawing, loadBackground} from '../../drawing/render';
 import type {ScaledImage} from '../../services';
+import type {Shape} from '../../types/markup';
 import type {Photo} from '../../types/photo';
+import {isPresent} from '../../utils/collections';
 import {isDiskFull} from '../describeError';
 import {DomainError} from '../domainError';
-import {removeTempPath} from '../tempFiles';
+import {requireSpace} from '../space';
+import {removeOnFailure, removeTempPath} from '../tempFiles';
 import {photoTable} from '../tables';
 import type {Repository} from '../repository';
 import {generateFilePath, type NewFile} from '../writePath';
@@ -18,7 +23,13 @@ const LOWEST_QUALITY = 8;
 /** A picture that has killed the app this often is left alone, so that it cannot stop every launch. */
 export const MAX_COPY_TRIES = 2;
 
-export const asCopy = (from: string): NewFile => ({from, path: generateFilePath('copies', 'jpg')});
+/** Temporary files, and the fields that make a photo refer to them. */
+interface RenderedCopies {
+  fields: Partial<Photo>;
+  files: NewFile[];
+}
+
+const toNewCopy = (from: string): NewFile => ({from, path: generateFilePath('copies', 'jpg')});
 
 const scaleForReport = async (
   repository: Repository,
@@ -37,13 +48,79 @@ const scaleForReport = async (
   return scaleForReport(repository, source, Math.max(LOWEST_QUALITY, lower));
 };
 
-export const makeSmallCopies = async (
+const renderSmallCopies = async (
   repository: Repository,
-  source: string,
+  sourcePath: string,
 ): Promise<[report: NewFile, thumb: NewFile]> => {
-  const report = await scaleForReport(repository, source, REPORT_COPY.quality);
-  const thumb = await repository.services.images.scale(source, THUMB_COPY);
-  return [asCopy(report.path), asCopy(thumb.path)];
+  const {images} = repository.services;
+  const report = await scaleForReport(repository, sourcePath, REPORT_COPY.quality);
+  const thumb = await removeOnFailure(
+    repository,
+    report.path,
+    images.scale(sourcePath, THUMB_COPY),
+  );
+  return [toNewCopy(report.path), toNewCopy(thumb.path)];
+};
+
+const renderWorkingCopy = async (
+  repository: Repository,
+  basePath: string,
+  markup: readonly Shape[],
+): Promise<NewFile> => {
+  const {graphics, files} = repository.services;
+  const background = await loadBackground(graphics, basePath);
+  try {
+    const base64 = encodeDrawing(background, markup, 'jpeg');
+    const path = `${files.tempDir}/${uuid()}.jpg`;
+    await removeOnFailure(repository, path, files.writeBase64(path, base64));
+    return toNewCopy(path);
+  } finally {
+    background.image?.dispose();
+  }
+};
+
+/**
+ * Renders the report copy and the thumbnail from the absolute `basePath`, and a working copy
+ * unless `markup` is empty.
+ */
+export const renderCopies = async (
+  repository: Repository,
+  basePath: string,
+  markup: Shape[],
+): Promise<RenderedCopies> => {
+  const working = markup.length > 0 ? await renderWorkingCopy(repository, basePath, markup) : null;
+  const [report, thumb] = working
+    ? await removeOnFailure(repository, working.from, renderSmallCopies(repository, working.from))
+    : await renderSmallCopies(repository, basePath);
+  return {
+    fields: {
+      markup,
+      workingPath: working?.path ?? null,
+      reportPath: report.path,
+      thumbPath: thumb.path,
+    },
+    files: [working, report, thumb].filter(isPresent),
+  };
+};
+
+/** Reads `photo` again, because it can be moved, deleted or restored while its copies render. */
+export const commitCopies = async (
+  repository: Repository,
+  photo: Photo,
+  {fields, files}: RenderedCopies,
+): Promise<void> => {
+  await repository.commit(
+    (jobId: string) => [jobId],
+    async sql => {
+      const {jobId, originalPath} = await photoTable.get(sql, photo.id);
+      if (originalPath !== photo.originalPath) {
+        throw new DomainError('gone');
+      }
+      await photoTable.update(sql, photo.id, fields);
+      return jobId;
+    },
+    files,
+  );
 };
 
 /** For a `catch` on decoding a file from outside: anything but a full disk is the file's fault. */
@@ -51,47 +128,49 @@ export const blamePicture = (error: unknown): never => {
   throw isDiskFull(error) ? error : new DomainError('undecodable');
 };
 
-const develop = async (repository: Repository, photo: Photo): Promise<void> => {
+const createCopiesFromOriginal = async (repository: Repository, photo: Photo): Promise<void> => {
   const scaled = await repository.services.images
     .scale(repository.resolvePath(photo.originalPath), BASE_COPY)
     .catch(blamePicture);
-  const base = asCopy(scaled.path);
-  const [report, thumb] = await makeSmallCopies(repository, scaled.path);
-  // HEIC can be turned by its container alone, which only the decoder sees.
-  const turned = (scaled.width - scaled.height) * (photo.width - photo.height) < 0;
-
-  await repository.commit(
-    // The photo may have been moved to another job meanwhile.
-    'everything',
-    async sql => {
-      await photoTable.get(sql, photo.id);
-      await photoTable.update(sql, photo.id, {
-        basePath: base.path,
-        reportPath: report.path,
-        thumbPath: thumb.path,
-        ...(turned && {width: photo.height, height: photo.width}),
-      });
-    },
-    [base, report, thumb],
+  const base = toNewCopy(scaled.path);
+  const {fields, files} = await removeOnFailure(
+    repository,
+    base.from,
+    renderCopies(repository, base.from, photo.markup),
   );
+  // A HEIC container can specify a rotation that only the decoder reads.
+  const isRotated = (scaled.width - scaled.height) * (photo.width - photo.height) < 0;
+
+  await commitCopies(repository, photo, {
+    fields: {
+      ...fields,
+      basePath: base.path,
+      ...(isRotated && {width: photo.height, height: photo.width}),
+    },
+    files: [base, ...files],
+  });
 };
 
-/** Makes a stored photo's base, report copy and thumbnail, unless it has them. */
+/** Makes all copies of a stored photo, unless it has a `basePath`. */
 export const makeCopies = (repository: Repository, photoId: string): Promise<void> =>
   repository.imageQueue(async () => {
     const photo = await photoTable.find(repository.db, photoId);
     if (!photo || photo.basePath) {
       return;
     }
-    const countTries = (copyTries: number): Promise<void> =>
+    const setCopyTries = (copyTries: number): Promise<void> =>
       photoTable.update(repository.db, photoId, {copyTries});
 
-    await countTries(photo.copyTries + 1);
+    // A full disk can also fail the reset below, so it must not consume the last try.
+    if (photo.copyTries > 0) {
+      await requireSpace(repository, 0);
+    }
+    await setCopyTries(photo.copyTries + 1);
     try {
-      await develop(repository, photo);
+      await createCopiesFromOriginal(repository, photo);
     } catch (error) {
       if (isDiskFull(error)) {
-        await countTries(photo.copyTries);
+        await setCopyTries(photo.copyTries);
       }
       throw error;
     }

@@ -10,16 +10,22 @@ export type PhotoEdit = Partial<
 
 export const NO_POSITION: PhotoEdit = {latitude: null, longitude: null};
 
-const unpair = (sql: Sql, id: string): Promise<unknown> =>
-  sql.execute('UPDATE photos SET beforePhotoId = NULL WHERE id = ? OR beforePhotoId = ?', [id, id]);
+const clearLinks = async (sql: Sql, id: string): Promise<void> => {
+  await sql.execute('DELETE FROM defectPhotos WHERE photoId = ?', [id]);
+  await sql.execute('UPDATE readings SET photoId = NULL WHERE photoId = ?', [id]);
+  await sql.execute('UPDATE photos SET beforePhotoId = NULL WHERE id = ? OR beforePhotoId = ?', [
+    id,
+    id,
+  ]);
+};
 
 const forEachPhoto = (
   repository: Repository,
-  jobIds: readonly string[],
+  jobId: string,
   ids: readonly string[],
   change: (sql: Sql, id: string) => Promise<unknown>,
 ): Promise<void> =>
-  repository.commit(jobIds, async sql => {
+  repository.commit([jobId], async sql => {
     for (const id of ids) {
       await change(sql, id);
     }
@@ -31,25 +37,34 @@ export const editPhotos = (
   ids: readonly string[],
   edit: PhotoEdit,
 ): Promise<void> =>
-  forEachPhoto(repository, [jobId], ids, (sql, id) => photoTable.update(sql, id, edit));
+  forEachPhoto(repository, jobId, ids, (sql, id) => photoTable.update(sql, id, edit));
 
 /** Linked defects and readings stay, unlinked. */
 export const deletePhotos = (
   repository: Repository,
   jobId: string,
   ids: readonly string[],
-): Promise<void> => forEachPhoto(repository, [jobId], ids, photoTable.remove);
+): Promise<void> => forEachPhoto(repository, jobId, ids, photoTable.remove);
 
-/** Each photo takes the other job's next number, and leaves its links behind. */
+/**
+ * Gives the photos the next numbers of `targetJobId` in their existing order, and clears their
+ * links. Ignores `ids` that are no longer in `sourceJobId`.
+ */
 export const movePhotos = (
   repository: Repository,
-  fromJobId: string,
+  sourceJobId: string,
   ids: readonly string[],
-  jobId: string,
+  targetJobId: string,
 ): Promise<void> =>
-  forEachPhoto(repository, [fromJobId, jobId], ids, async (sql, id) => {
-    await sql.execute('DELETE FROM defectPhotos WHERE photoId = ?', [id]);
-    await sql.execute('UPDATE readings SET photoId = NULL WHERE photoId = ?', [id]);
-    await unpair(sql, id);
-    await photoTable.update(sql, id, {jobId, number: await takePhotoNumber(sql, jobId)});
+  repository.commit([sourceJobId, targetJobId], async sql => {
+    const selectedIds = new Set(ids);
+    const rows = await sql.execute('SELECT id FROM photos WHERE jobId = ? ORDER BY number', [
+      sourceJobId,
+    ]);
+    const orderedIds = rows.map(row => String(row.id)).filter(id => selectedIds.has(id));
+    for (const id of orderedIds) {
+      await clearLinks(sql, id);
+      const number = await takePhotoNumber(sql, targetJobId);
+      await photoTable.update(sql, id, {jobId: targetJobId, number});
+    }
   });

@@ -1,13 +1,12 @@
 import type {Locale} from '../../i18n/locale';
 import type {OutgoingFile} from '../../services';
 import type {Photo} from '../../types/photo';
-import {sum} from '../../utils/collections';
-import {forEachWithProgress, NO_OP_MONITOR, type ProgressMonitor} from '../../utils/progress';
+import {NO_OP_MONITOR, type ProgressMonitor} from '../../utils/progress';
 import {transliterateText} from '../../utils/search';
+import {copyArchiveSources} from '../archiveSources';
 import {DomainError} from '../domainError';
 import {withTempDir} from '../tempFiles';
-import {outgoingCopy, outgoingForJob} from '../outgoing';
-import {requireSpace} from '../space';
+import {createOutgoingJobFile, discardIfCancelled, outgoingCopy} from '../outgoing';
 import {photoTable} from '../tables';
 import type {Repository} from '../repository';
 import {extensionOf} from '../writePath';
@@ -25,14 +24,13 @@ export const listReportPhotos = (repository: Repository, jobId: string): Promise
 export const hasHiddenPosition = (photo: Photo): boolean =>
   photo.originalHasPosition && photo.latitude === null;
 
-// Without accents, because unzip programs disagree about them and `sha256sum -c` needs the exact name.
-const entryName = ({number, category, originalPath}: Photo, {t}: Locale): string =>
-  `${String(number).padStart(3, '0')}-${transliterateText(t(`categories.${category}`)).replace(
-    / /g,
-    '-',
-  )}.${extensionOf(originalPath)}`;
+// ASCII only: unzip programs decode other names differently, and `sha256sum -c` needs exact names.
+const buildEntryName = ({number, category, originalPath}: Photo, {t}: Locale): string => {
+  const label = transliterateText(t(`categories.${category}`)).replace(/\W+/g, '-');
+  return `${String(number).padStart(3, '0')}-${label}.${extensionOf(originalPath)}`;
+};
 
-/** The untouched originals, with the checksums recorded at save time. Null if cancelled. */
+/** Zips the originals of `photos` with their checksums from save time. Null if cancelled. */
 export const zipOriginals = (
   repository: Repository,
   jobId: string,
@@ -40,38 +38,31 @@ export const zipOriginals = (
   locale: Locale,
   monitor: ProgressMonitor = NO_OP_MONITOR,
 ): Promise<OriginalsZip | null> =>
-  withTempDir(repository, async dir => {
+  withTempDir(repository, async directory => {
     const {files, archive} = repository.services;
-    const sizes = await Promise.all(
-      photos.map(photo => files.size(repository.resolvePath(photo.originalPath))),
-    );
-    const present = photos.filter((_, index) => sizes[index] !== null);
-    if (present.length === 0) {
-      throw new DomainError('noOriginals');
-    }
-    // Once under their new names, and once in the zip.
-    await requireSpace(repository, 2 * sum(sizes.map(size => size ?? 0)));
-
-    const finished = await forEachWithProgress(present, monitor, photo =>
-      files.copy(repository.resolvePath(photo.originalPath), `${dir}/${entryName(photo, locale)}`),
-    );
-    if (!finished) {
+    const sources = photos.map(photo => ({
+      photo,
+      path: photo.originalPath,
+      entryName: buildEntryName(photo, locale),
+    }));
+    const copied = await copyArchiveSources(repository, sources, directory, monitor);
+    if (copied === null) {
       return null;
     }
-    const sums = present.map(photo => `${photo.sha256}  ${entryName(photo, locale)}\n`);
-    await files.appendText(`${dir}/SHA256SUMS`, sums.join(''));
+    if (copied.length === 0) {
+      throw new DomainError('noOriginals');
+    }
+    const checksumLines = copied.map(({photo, entryName}) => `${photo.sha256}  ${entryName}\n`);
+    await files.appendText(`${directory}/SHA256SUMS`, checksumLines.join(''));
 
-    const kind = locale.t('report.originals');
-    const file = await outgoingForJob(repository, {
-      jobId,
-      locale,
-      kind,
-      at: repository.now(),
-      extension: 'zip',
-    });
-    await archive.zip([dir], file.path);
-    const missing = photos.filter((_, index) => sizes[index] === null).map(photo => photo.number);
-    return monitor.isCancelled() ? null : {file, missing};
+    const zipFile = await createOutgoingJobFile(
+      repository,
+      {jobId, locale, kind: locale.t('report.originals'), at: repository.now(), extension: 'zip'},
+      path => archive.zip([directory], path),
+    );
+    const file = await discardIfCancelled(repository, zipFile, monitor);
+    const missingSources = sources.filter(source => !copied.includes(source));
+    return file && {file, missing: missingSources.map(({photo}) => photo.number)};
   });
 
 /** The picture as the app shows it: with its markup, and without EXIF. */

@@ -6,7 +6,7 @@ import {photoTable} from '../tables';
 import type {Repository} from '../repository';
 import {generateFilePath} from '../writePath';
 import {inspectImage} from './inspect';
-import {takePhotoNumber} from './links';
+import {stillInJob, takePhotoNumber} from './links';
 
 export interface NewPhotoInput
   extends Pick<Photo, 'jobId' | 'category' | 'source'>,
@@ -16,47 +16,50 @@ export interface NewPhotoInput
 }
 
 /**
- * Hashes a temporary file and makes it a job's original. Nothing is decoded
- * here, so running out of memory cannot lose the shot.
+ * Hashes the file at `tempPath` and stores it as an original. It is not decoded here, so running
+ * out of memory cannot lose the photo.
  */
 export const storeOriginal = async (
   repository: Repository,
-  from: string,
-  {withPosition, ...arrival}: NewPhotoInput,
+  tempPath: string,
+  {withPosition, ...input}: NewPhotoInput,
 ): Promise<Photo> => {
   const addedAt = repository.now();
   try {
-    const facts = await inspectImage(repository, from);
-    const sha256 = await repository.services.hash.ofFile(from);
-    const originalPath = generateFilePath('originals', facts.extension);
-    const position = withPosition ? facts.position : null;
-    const isImport = arrival.source === 'library';
+    const metadata = await inspectImage(repository, tempPath);
+    const sha256 = await repository.services.hash.ofFile(tempPath);
+    const originalPath = generateFilePath('originals', metadata.extension);
+    const position = withPosition ? metadata.position : null;
+    const isImport = input.source === 'library';
 
     return await repository.commit(
-      [arrival.jobId],
+      [input.jobId],
       async sql => {
-        const [twin] = isImport
-          ? await photoTable.select(sql, 'WHERE jobId = ? AND sha256 = ?', [arrival.jobId, sha256])
+        const [duplicate] = isImport
+          ? await photoTable.select(sql, 'WHERE jobId = ? AND sha256 = ?', [input.jobId, sha256])
           : [];
-        if (twin) {
-          throw new DomainError('duplicatePhoto', {number: twin.number});
+        if (duplicate) {
+          throw new DomainError('duplicatePhoto', {number: duplicate.number});
         }
+        // The before photo can be deleted or moved while the camera is open.
+        const linkedIds = input.beforePhotoId ? [input.beforePhotoId] : [];
+        const [beforePhotoId = null] = await stillInJob(sql, input.jobId, linkedIds);
         const photo: Photo = {
-          ...arrival,
+          ...input,
           id: uuid(),
-          number: await takePhotoNumber(sql, arrival.jobId),
-          comment: arrival.comment ?? null,
-          beforePhotoId: arrival.beforePhotoId ?? null,
+          number: await takePhotoNumber(sql, input.jobId),
+          comment: input.comment ?? null,
+          beforePhotoId,
           latitude: position?.latitude ?? null,
           longitude: position?.longitude ?? null,
-          takenAt: isImport ? facts.takenAt : addedAt,
+          takenAt: isImport ? metadata.takenAt : addedAt,
           addedAt,
           inReport: true,
           originalPath,
           sha256,
-          width: facts.width,
-          height: facts.height,
-          originalHasPosition: facts.holdsPosition,
+          width: metadata.width,
+          height: metadata.height,
+          originalHasPosition: metadata.holdsPosition,
           integrity: 'intact',
           checkedAt: addedAt,
           basePath: null,
@@ -69,10 +72,10 @@ export const storeOriginal = async (
         await photoTable.insert(sql, photo);
         return photo;
       },
-      [{from, path: originalPath}],
+      [{from: tempPath, path: originalPath}],
     );
   } catch (error) {
-    await removeTempPath(repository, from);
+    await removeTempPath(repository, tempPath);
     throw error;
   }
 };

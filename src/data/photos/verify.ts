@@ -21,28 +21,41 @@ export const checksumOf = async (repository: Repository, path: string): Promise<
     ? null
     : repository.services.hash.ofFile(path);
 
-/** Hashes the originals again and records the results, those so far if it is cancelled. */
+type VerifiablePhoto = Pick<Photo, 'id' | 'originalPath' | 'sha256'>;
+
+// Each photo takes two of a statement's 999 parameters.
+const BATCH_SIZE = 400;
+
+/** Hashes the originals of `photos` and records the results, also partial ones if cancelled. */
 export const verifyPhotos = async (
   repository: Repository,
   jobId: string,
-  photos: readonly Pick<Photo, 'id' | 'originalPath' | 'sha256'>[],
+  photos: readonly VerifiablePhoto[],
   monitor: ProgressMonitor = NO_OP_MONITOR,
 ): Promise<VerificationResult> => {
-  const verdicts: VerificationResult = {intact: [], altered: [], missing: []};
+  const results: Record<Integrity, VerifiablePhoto[]> = {intact: [], altered: [], missing: []};
   const checkedAt = repository.now();
   await forEachWithProgress(photos, monitor, async photo => {
     const actual = await checksumOf(repository, repository.resolvePath(photo.originalPath));
-    verdicts[integrityOf(photo, actual)].push(photo.id);
+    results[integrityOf(photo, actual)].push(photo);
   });
+
+  const listIds = (group: VerifiablePhoto[]): string[] => group.map(photo => photo.id);
   await repository.commit([jobId], async sql => {
-    for (const [integrity, ids] of Object.entries(verdicts)) {
-      for (const batch of splitIntoChunks(ids, 400)) {
+    for (const [integrity, group] of Object.entries(results)) {
+      for (const batch of splitIntoChunks(group, BATCH_SIZE)) {
+        // A restore keeps ids and renames files, so a result applies only to the hashed path.
         await sql.execute(
-          `UPDATE photos SET integrity = ?, checkedAt = ? WHERE id IN (${placeholders(batch)})`,
-          [integrity, checkedAt, ...batch],
+          `UPDATE photos SET integrity = ?, checkedAt = ?
+           WHERE id IN (${placeholders(batch)}) AND originalPath IN (${placeholders(batch)})`,
+          [integrity, checkedAt, ...listIds(batch), ...batch.map(photo => photo.originalPath)],
         );
       }
     }
   });
-  return verdicts;
+  return {
+    intact: listIds(results.intact),
+    altered: listIds(results.altered),
+    missing: listIds(results.missing),
+  };
 };

@@ -1,16 +1,17 @@
 import type {Locale} from '../../i18n/locale';
 import type {OutgoingFile} from '../../services';
-import {forEachWithProgress, type ProgressMonitor} from '../../utils/progress';
+import type {ProgressMonitor} from '../../utils/progress';
+import {copyArchiveSources} from '../archiveSources';
 import {countRows} from '../database';
-import {outgoingZip} from '../outgoing';
+import {createOutgoingZip, discardIfCancelled} from '../outgoing';
 import {withTempDir} from '../tempFiles';
 import type {Repository} from '../repository';
 
-// Of the files that outlived their database, only these mean something by themselves.
-const WORTH_KEEPING = "rescuedFiles WHERE path LIKE 'originals/%' OR path LIKE 'reports/%'";
+// Only originals and PDFs are useful without their records.
+const EXPORTABLE_FILES = "rescuedFiles WHERE path LIKE 'originals/%' OR path LIKE 'reports/%'";
 
 export const countRescued = (repository: Repository): Promise<number> =>
-  countRows(repository.db, WORTH_KEEPING);
+  countRows(repository.db, EXPORTABLE_FILES);
 
 /** Null if cancelled. */
 export const zipRescued = (
@@ -18,15 +19,16 @@ export const zipRescued = (
   {t}: Locale,
   monitor: ProgressMonitor,
 ): Promise<OutgoingFile | null> =>
-  withTempDir(repository, async dir => {
-    const {files} = repository.services;
-    const rows = await repository.db.execute(`SELECT path FROM ${WORTH_KEEPING}`);
-    const finished = await forEachWithProgress(
-      rows.map(row => String(row.path)),
-      monitor,
-      path => files.copy(repository.resolvePath(path), `${dir}/${path.replace('/', '-')}`),
-    );
-    return finished ? outgoingZip(repository, [dir], t('rescue.fileName')) : null;
+  withTempDir(repository, async directory => {
+    const rows = await repository.db.execute(`SELECT path FROM ${EXPORTABLE_FILES}`);
+    const sources = rows
+      .map(row => String(row.path))
+      .map(path => ({path, entryName: path.replace('/', '-')}));
+    if ((await copyArchiveSources(repository, sources, directory, monitor)) === null) {
+      return null;
+    }
+    const file = await createOutgoingZip(repository, [directory], t('rescue.fileName'));
+    return discardIfCancelled(repository, file, monitor);
   });
 
 export const deleteRescued = (repository: Repository): Promise<unknown> =>

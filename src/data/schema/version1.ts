@@ -58,7 +58,7 @@ export const version1: readonly string[] = [
      takenAt TEXT,
      addedAt TEXT NOT NULL,
      inReport INTEGER NOT NULL,
-     beforePhotoId TEXT REFERENCES photos (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+     beforePhotoId TEXT REFERENCES photos (id) ON DELETE SET NULL,
      originalPath TEXT NOT NULL,
      sha256 TEXT NOT NULL,
      width INTEGER NOT NULL,
