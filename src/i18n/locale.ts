@@ -1,7 +1,7 @@
 import {createEngine, type Translate} from './engine';
 import {createFormatters, type Formatters} from './formatters';
 import {pickLanguage, type Language} from './languages';
-import {readingVocabulary, unitVocabulary, type Vocabulary} from './vocabulary';
+import {createReadingVocabulary, createUnitVocabulary, type Vocabulary} from './vocabulary';
 
 export type {Translate};
 
@@ -16,21 +16,21 @@ export interface Locale {
 
 const createLocale = (language: Language): Locale => {
   const t = createEngine(language.code).getFixedT(language.code);
-  const units = unitVocabulary(t);
+  const units = createUnitVocabulary(t);
   return {
     language,
     t,
     units,
-    readingNames: readingVocabulary(t),
+    readingNames: createReadingVocabulary(t),
     format: createFormatters(language, t, units),
   };
 };
 
-const made = new Map<Language, Locale>();
+const localeCache = new Map<Language, Locale>();
 
 export const getLocale = (code: string): Locale => {
   const language = pickLanguage([code]);
-  const locale = made.get(language) ?? createLocale(language);
-  made.set(language, locale);
+  const locale = localeCache.get(language) ?? createLocale(language);
+  localeCache.set(language, locale);
   return locale;
 };
