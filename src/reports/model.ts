@@ -19,7 +19,7 @@ export const TEXT_STYLES = {
   heading: {size: 15, height: 22, weight: 'bold', color: REPORT_COLORS.accent},
   strong: {size: 12.5, height: 17, weight: 'bold', color: REPORT_COLORS.text},
   body: {size: 12.5, height: 17, weight: 'regular', color: REPORT_COLORS.text},
-  alert: {size: 12.5, height: 17, weight: 'bold', color: '#991B1B'},
+  alert: {size: 12.5, height: 17, weight: 'bold', color: '#7F1D1D'},
   label: {size: 10.5, height: 14, weight: 'bold', color: REPORT_COLORS.soft},
   note: {size: 10.5, height: 14, weight: 'regular', color: REPORT_COLORS.soft},
 } as const;
@@ -31,7 +31,7 @@ export interface TextItem {
   style: TextStyleName;
 }
 
-/** `height` is the room that it takes; the picture is `width` wide and stands on that room's floor. */
+/** The image is `width` × `pictureHeight`, aligned to the bottom of a box that is `height` tall. */
 export interface ImageItem extends PixelSize {
   kind: 'image';
   /** Relative to the data folder. */
@@ -39,7 +39,7 @@ export interface ImageItem extends PixelSize {
   pictureHeight: number;
 }
 
-/** Empty room, or a line to sign on. */
+/** Empty space, or a signature line drawn along the top of that space. */
 export interface SpaceItem {
   kind: 'gap' | 'line';
   height: number;
@@ -48,7 +48,7 @@ export interface SpaceItem {
 export type Item = TextItem | ImageItem | SpaceItem;
 
 export interface Cell {
-  /** Of the row's width. */
+  /** A fraction of the page width. Cells have no padding: text wraps `columnGap` short of it. */
   share: number;
   items: Item[];
   align?: 'right';
@@ -57,12 +57,12 @@ export interface Cell {
 /** Everything in a report is a row of cells, each a stack of items. */
 export interface Row {
   cells: Cell[];
-  /** Room above and below the items. */
+  /** Padding above and below the items. */
   above: number;
   below: number;
   /** A line under the row. */
   rule?: keyof typeof REPORT_COLORS;
-  /** Headings never stand last on a page. */
+  /** The next row starts on the same page. */
   keepWithNext?: boolean;
   /** The table head to repeat when this row opens a page. */
   head?: Row;

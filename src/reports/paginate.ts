@@ -11,6 +11,7 @@ import {
   type ReportPage,
   type Row,
 } from './model';
+import {createGap} from './parts';
 import {wrapText} from './wrap';
 
 /** A text row up to this height is never split across pages. */
@@ -20,9 +21,9 @@ const MIN_FRAGMENT_HEIGHT = 60;
 /** Replaces `above` of the first row under a page's header. */
 const TOP_SPACING = 16;
 
-/** Rows that start on the same page: `row`, and the headings that introduce it. */
+/** Rows that start on the same page: `row` and the `keepWithNext` rows before it. */
 interface Block {
-  headings: Row[];
+  leadingRows: Row[];
   row: Row;
 }
 
@@ -48,10 +49,12 @@ const wrapRow = (row: Row, measure: TextMeasure): Row => ({
 const listImages = (row: Row): ImageItem[] =>
   row.cells.flatMap(cell => cell.items).filter(item => item.kind === 'image');
 
+const getCellHeight = (cell: Cell): number => sum(cell.items.map(getItemHeight));
+
 const getInsetHeight = (row: Row): number => row.above + row.below + (row.rule ? 1 : 0);
 
 export const getRowHeight = (row: Row): number =>
-  getInsetHeight(row) + Math.max(0, ...row.cells.map(cell => sum(cell.items.map(getItemHeight))));
+  getInsetHeight(row) + Math.max(0, ...row.cells.map(getCellHeight));
 
 const isSplittable = (row: Row): boolean => getRowHeight(row) > MAX_UNSPLIT_HEIGHT;
 
@@ -65,19 +68,19 @@ const getMinStartHeight = (row: Row): number => {
 };
 
 /** A row with images counts in full, so its captions are split only if a new page is too short. */
-const getBlockStartHeight = ({headings, row}: Block): number =>
-  sum(headings.map(getRowHeight)) +
+const getBlockStartHeight = ({leadingRows, row}: Block): number =>
+  sum(leadingRows.map(getRowHeight)) +
   (listImages(row).length > 0 ? getRowHeight(row) : getMinStartHeight(row));
 
 const groupIntoBlocks = (rows: readonly Row[]): Block[] => {
   const blocks: Block[] = [];
-  let headings: Row[] = [];
+  let leadingRows: Row[] = [];
   for (const [index, row] of rows.entries()) {
     if (row.keepWithNext && !isSplittable(row) && index < rows.length - 1) {
-      headings.push(row);
+      leadingRows.push(row);
     } else {
-      blocks.push({headings, row});
-      headings = [];
+      blocks.push({leadingRows, row});
+      leadingRows = [];
     }
   }
   return blocks;
@@ -144,7 +147,7 @@ const distributeRows = (rows: readonly Row[], bodyHeight: number): Row[][] => {
 
   for (const block of groupIntoBlocks(rows)) {
     reserveHeight(getBlockStartHeight(block));
-    block.headings.forEach(appendRow);
+    block.leadingRows.forEach(appendRow);
     // Breaks the page only if a very tall header leaves too little height for the whole block.
     reserveHeight(getMinStartHeight(block.row));
     appendRow(block.row);
@@ -153,10 +156,19 @@ const distributeRows = (rows: readonly Row[], bodyHeight: number): Row[][] => {
   return pages;
 };
 
+const centerCellsVertically = (row: Row): Row => {
+  const contentHeight = getRowHeight(row) - getInsetHeight(row);
+  const cells = row.cells.map(cell => {
+    const topGap = createGap(Math.floor((contentHeight - getCellHeight(cell)) / 2));
+    return {...cell, items: [topGap, ...cell.items]};
+  });
+  return {...row, cells};
+};
+
 /** Computes all line and page breaks, because the print engines of iOS and Android differ. */
 export const paginate = (document: ReportDocument, measure: TextMeasure): ReportPage[] => {
   const buildHeader = (pageNumber: number, pageCount: number): Row =>
-    wrapRow(document.header(pageNumber, pageCount), measure);
+    centerCellsVertically(wrapRow(document.header(pageNumber, pageCount), measure));
   const rows = document.rows.map(row => wrapRow(row, measure));
   const bodies = distributeRows(rows, PAGE.height - getRowHeight(buildHeader(1, 1)));
   return bodies.map((body, index) => [buildHeader(index + 1, bodies.length), ...body]);

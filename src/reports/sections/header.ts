@@ -1,10 +1,10 @@
 import type {Job} from '../../types/job';
 import {normalizeLine, truncateText} from '../../utils/text';
-import {getItemHeight, PAGE, type Item, type Row} from '../model';
-import {createCell, createGap, createImage, createText, type Stack} from '../parts';
+import {PAGE, type Row} from '../model';
+import {createCell, createImage, createText} from '../parts';
 import type {ReportSource} from '../source';
 
-const MAX_LOGO_SIZE = {width: 170, height: 46};
+const MAX_LOGO_SIZE = {width: 160, height: 46};
 const REPORT_INFO_SHARE = 0.32;
 const MAX_JOB_REFERENCE_LENGTH = 34;
 /** A longer company name is set in small type, because the header repeats on every page. */
@@ -17,14 +17,6 @@ const formatJobReference = ({projectNumber, title}: Job): string => {
   return truncated === reference ? reference : `${truncated.trimEnd()}…`;
 };
 
-const centerVertically = (item: Item | null): Stack =>
-  item ? [createGap(Math.floor((MAX_LOGO_SIZE.height - getItemHeight(item)) / 2)), item] : [];
-
-const buildCompanyName = (name: string): Stack =>
-  name.length > MAX_LARGE_NAME_LENGTH
-    ? [createText(name, 'label')]
-    : centerVertically(createText(name, 'heading'));
-
 export const buildPageHeader = (
   {locale: {t}, type, logo, companyName, records}: ReportSource,
   pageNumber: number,
@@ -32,6 +24,8 @@ export const buildPageHeader = (
 ): Row => {
   const logoImage = logo && createImage(logo.path, logo, MAX_LOGO_SIZE);
   const logoShare = logoImage ? (logoImage.width + PAGE.columnGap) / PAGE.width : 0;
+  const name = normalizeLine(companyName ?? '');
+  const nameStyle = name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'heading';
   const reportInfo = [
     createText(t(`reportTypes.${type}`), 'strong'),
     createText(formatJobReference(records.job), 'note'),
@@ -39,11 +33,8 @@ export const buildPageHeader = (
   ];
   return {
     cells: [
-      createCell(logoShare, centerVertically(logoImage)),
-      createCell(
-        1 - logoShare - REPORT_INFO_SHARE,
-        buildCompanyName(normalizeLine(companyName ?? '')),
-      ),
+      createCell(logoShare, [logoImage]),
+      createCell(1 - logoShare - REPORT_INFO_SHARE, [createText(name, nameStyle)]),
       createCell(REPORT_INFO_SHARE, reportInfo, 'right'),
     ],
     above: 0,

@@ -7,6 +7,7 @@ import {
   createGap,
   createGridRow,
   createImage,
+  createParagraph,
   createText,
   getGridWidth,
   type Stack,
@@ -87,10 +88,14 @@ const buildCaption = (photo: Photo, {t, format}: Locale): Stack => [
   createText(`${t('photos.checksum')} ${photo.sha256.slice(0, CHECKSUM_LENGTH)}`, 'note'),
 ];
 
-const buildRowWithSideCaption = ({photo, width, image}: Frame, locale: Locale): Row => {
-  const imageColumn = {width, stack: [image]};
-  const captionColumn = {width: getGridWidth(2) - width, stack: buildCaption(photo, locale)};
-  return createGridRow(image ? [imageColumn, captionColumn] : [captionColumn], ROW_SPACING);
+const buildRowWithSideCaption = ({photo, image}: Frame, locale: Locale): Row => {
+  const caption = buildCaption(photo, locale);
+  if (!image) {
+    return createParagraph(caption, ROW_SPACING);
+  }
+  const imageColumn = {width: image.width, stack: [image]};
+  const captionColumn = {width: getGridWidth(2) - image.width, stack: caption};
+  return createGridRow([imageColumn, captionColumn], ROW_SPACING);
 };
 
 const buildRowWithBottomCaptions = (frames: readonly Frame[], locale: Locale): Row => {
