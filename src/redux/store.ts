@@ -22,6 +22,8 @@ export interface OpenStore {
 
 const STORED_VERSION = 1;
 const SETTINGS_STORAGE_KEY = `${KEY_PREFIX}settings`;
+// The development checks measure wall time, and a busy CPU exceeds their default of 32 ms.
+const SLOW_CHECK_THRESHOLD_MS = 500;
 
 const tryParseJson = (text: unknown): unknown => {
   try {
@@ -93,10 +95,11 @@ export const openStore = async (
       defaults({
         thunk: {extraArgument: {repository}},
         // The cache holds whole jobs, which these checks would walk at every action.
-        immutableCheck: {ignoredPaths: [cache.reducerPath]},
+        immutableCheck: {ignoredPaths: [cache.reducerPath], warnAfter: SLOW_CHECK_THRESHOLD_MS},
         serializableCheck: {
           ignoredPaths: [cache.reducerPath],
           ignoredActions: [FLUSH, PERSIST, REGISTER],
+          warnAfter: SLOW_CHECK_THRESHOLD_MS,
         },
       }).concat(cache.middleware),
   });
