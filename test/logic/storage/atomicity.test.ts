@@ -4,17 +4,24 @@ import {setLogo} from '../../../src/data/settings/logo';
 import {bootDevice, createScratchDirectory} from '../../support/device';
 import {expectAtomicAction, FAULT_TYPES} from '../../support/faultInjection';
 import {createJpeg} from '../../support/images';
-import {addLogo, addPopulatedJob, addReport, addSignature} from '../../support/records';
+import {
+  addJob,
+  addLogo,
+  addPhoto,
+  addPopulatedJob,
+  addReport,
+  addSignature,
+} from '../../support/records';
 
-let template, job;
+let template;
 
 beforeEach(async () => {
   template = await bootDevice();
-  ({job} = await addPopulatedJob(template));
 });
 
 describe.each(FAULT_TYPES)('a %s at any call leaves the old or the new state', faultType => {
   test('when signing', async () => {
+    const job = await addJob(template);
     await expectAtomicAction(faultType, template, device => addSignature(device, job));
   });
 
@@ -26,10 +33,13 @@ describe.each(FAULT_TYPES)('a %s at any call leaves the old or the new state', f
   });
 
   test('when creating a PDF', async () => {
+    const job = await addJob(template);
+    await addPhoto(template, job);
     await expectAtomicAction(faultType, template, device => addReport(device, job));
   });
 
   test('when deleting a job', async () => {
+    const {job} = await addPopulatedJob(template);
     await expectAtomicAction(faultType, template, device => deleteJob(device.repository, job.id));
   });
 });
