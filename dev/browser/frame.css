@@ -41,6 +41,11 @@ body {
     box-shadow: 0 0 0 2px #566173, 0 30px 70px rgba(0, 0, 0, 0.55);
   }
 
+  /* The app's scrollbars would take up width, which a phone's do not. */
+  #app * {
+    scrollbar-width: none;
+  }
+
   /* The home indicator. */
   .phone::after {
     content: '';

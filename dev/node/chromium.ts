@@ -20,6 +20,7 @@ const OFFLINE_ARGS = [
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
 ];
 
 const findChromium = (): string => {

@@ -100,7 +100,7 @@ const createDevice = (page: Page, {services, url}: DeviceServer): Device => {
 
 const EXTERNAL_URL = /^(https?|wss?):\/\/(?!127\.0\.0\.1[:/])/;
 
-const collectProblems = async (context: BrowserContext): Promise<string[]> => {
+const collectProblems = (context: BrowserContext): string[] => {
   const problems: string[] = [];
   context.on('console', message => {
     if (message.type() === 'error') {
@@ -110,14 +110,14 @@ const collectProblems = async (context: BrowserContext): Promise<string[]> => {
   context.on('weberror', webError => {
     problems.push(`Page error: ${webError.error().stack || webError.error().message}`);
   });
-  await context.route(EXTERNAL_URL, route => {
-    problems.push(`External request: ${route.request().url()}`);
-    return route.abort();
-  });
-  await context.routeWebSocket(EXTERNAL_URL, socket => {
-    problems.push(`External WebSocket: ${socket.url()}`);
-    return socket.close();
-  });
+  // Intercepting would slow down every service call. Chromium's launch options do the blocking.
+  const checkUrl = (url: string): void => {
+    if (EXTERNAL_URL.test(url)) {
+      problems.push(`External request: ${url}`);
+    }
+  };
+  context.on('request', request => checkUrl(request.url()));
+  context.on('page', page => page.on('websocket', socket => checkUrl(socket.url())));
   return problems;
 };
 
@@ -139,7 +139,7 @@ export const test = base.extend<Fixtures>({
   device: ({page, deviceServer}, provide) => provide(createDevice(page, deviceServer)),
   pageProblems: [
     async ({context}, provide) => {
-      const problems = await collectProblems(context);
+      const problems = collectProblems(context);
       await provide(problems);
       expect(problems, 'console errors, page errors and external requests').toEqual([]);
     },
