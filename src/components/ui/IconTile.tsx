@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radius, size, tones, type Tone} from '../../theme';
+import {colors, radius, size, tones, type Tone} from '../../theme';
 import type {IconComponent} from '../icons';
 
 interface Props {
@@ -20,6 +20,8 @@ const styles = StyleSheet.create({
     width: 60,
     height: 60,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
     alignItems: 'center',
     justifyContent: 'center',
   },

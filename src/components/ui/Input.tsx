@@ -49,7 +49,7 @@ const Input: FC<InputProps> = ({label, required, hint, error, accessory, ...inpu
 };
 
 const styles = StyleSheet.create({
-  text: {...typography.input, flex: 1, minWidth: 0, color: colors.text, outlineWidth: 0},
+  text: {...typography.input, flex: 1, minWidth: 0, color: colors.text},
   area: {
     minHeight: 112,
     maxHeight: 240,

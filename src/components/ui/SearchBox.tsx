@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.touch,
     color: colors.text,
-    outlineWidth: 0,
   },
 });
 

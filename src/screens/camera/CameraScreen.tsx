@@ -1,5 +1,5 @@
 import {useRef, useState, type FC} from 'react';
-import {Flashlight, Zap, ZapOff} from '../../components/icons';
+import {Flashlight} from '../../components/icons';
 import {IconButton} from '../../components/ui';
 import {useRuntime} from '../../hooks/runtime';
 import {useAction} from '../../hooks/useAction';
@@ -12,18 +12,13 @@ import {withJob, type JobScreenProps} from '../shared/withJob';
 import BeforePhotoOverlay from './components/BeforePhotoOverlay';
 import CameraPreview, {type CameraPreviewHandle} from './components/CameraPreview';
 import CameraUnavailable, {type UnavailableReason} from './components/CameraUnavailable';
+import FlashButton from './components/FlashButton';
 import LocationControl from './components/LocationControl';
 import SeriesBar from './components/SeriesBar';
 import ShutterBar from './components/ShutterBar';
 import {useCameraPermission} from './useCameraPermission';
 import {useCapture} from './useCapture';
 import {useLibraryImport} from './useLibraryImport';
-
-const FLASH_MODES = {
-  auto: {icon: Zap, variant: 'dark', next: 'on'},
-  on: {icon: Zap, variant: 'primary', next: 'off'},
-  off: {icon: ZapOff, variant: 'dark', next: 'auto'},
-} as const;
 
 const getUnavailableReason = (
   permission: PermissionState | undefined,
@@ -60,7 +55,6 @@ const CameraScreen: FC<JobScreenProps<'Camera'>> = ({
   const {saveCapture, locationWarning} = useCapture(overview.job);
   const unavailableReason = getUnavailableReason(permission, status);
   const capabilities = status.state === 'ready' && !unavailableReason ? status : undefined;
-  const flash = FLASH_MODES[flashMode];
 
   const takePhoto = async (): Promise<void> => {
     if (preview.current) {
@@ -93,14 +87,7 @@ const CameraScreen: FC<JobScreenProps<'Camera'>> = ({
       subtitle={overview.job.title}
       actions={
         <>
-          {capabilities?.hasFlash && (
-            <IconButton
-              variant={flash.variant}
-              icon={flash.icon}
-              label={t(`camera.flash.${flashMode}`)}
-              onPress={() => setFlashMode(flash.next)}
-            />
-          )}
+          {capabilities?.hasFlash && <FlashButton mode={flashMode} onChange={setFlashMode} />}
           {capabilities?.hasTorch && (
             <IconButton
               variant="dark"

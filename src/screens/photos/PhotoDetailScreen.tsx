@@ -25,11 +25,8 @@ import PhotoViewer from './components/PhotoViewer';
 import {filterByCategory, groupTilesByDay} from './ordering';
 import {usePhotoSelectionActions} from './usePhotoSelectionActions';
 
-const PhotoDetailScreen: FC<PhotoScreenProps> = ({
-  overview: {job},
-  photo,
-  params: {jobId, category},
-}) => {
+const PhotoDetailScreen: FC<PhotoScreenProps> = ({overview, photo, params: {jobId, category}}) => {
+  const {job} = overview;
   const {t} = useLocale();
   const reportLocale = useReportLocale(job);
   const {repository, services} = useRuntime();
@@ -136,7 +133,12 @@ const PhotoDetailScreen: FC<PhotoScreenProps> = ({
       />
       <ScrollContainer>
         <SignedWarning jobId={jobId} />
-        <PhotoInfo photo={photo} tiles={tiles ?? []} onSelectPhoto={showPhoto} />
+        <PhotoInfo
+          overview={overview}
+          photo={photo}
+          tiles={tiles ?? []}
+          onSelectPhoto={showPhoto}
+        />
       </ScrollContainer>
     </DetailShell>
   );

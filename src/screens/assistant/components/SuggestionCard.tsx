@@ -1,5 +1,5 @@
 import {useState, type FC} from 'react';
-import {Button, Flex, Input, Panel, ThemedText} from '../../../components/ui';
+import {Button, Flex, Input, ThemedText} from '../../../components/ui';
 import {requiredText} from '../../../data/inputFields';
 import {useLocale} from '../../../hooks/useLocale';
 
@@ -19,7 +19,7 @@ const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}
   const parsed = requiredText(locale, 'prose').safeParse(text);
 
   return (
-    <Panel>
+    <>
       {isEditing ? (
         <Input
           multiline
@@ -50,7 +50,7 @@ const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}
           onPress={() => (parsed.success ? onApply(parsed.data) : setIsEditing(true))}
         />
       </Flex>
-    </Panel>
+    </>
   );
 };
 

@@ -2,7 +2,6 @@ import type {FC} from 'react';
 import {Lock, Mail, Phone, Sparkles, Wrench} from '../../../components/icons';
 import {
   Badge,
-  Button,
   DescriptionList,
   Flex,
   ListRow,
@@ -20,6 +19,7 @@ import {getLocalDate} from '../../../utils/timestamp';
 import {useStack} from '../../routes';
 import TimerCard from '../../timer/components/TimerCard';
 import {toMailUrl, toPhoneUrl} from '../contactUrls';
+import ContactLink from './ContactLink';
 
 const OverviewSection: FC<{overview: JobOverview}> = ({overview: {job, timeEntries}}) => {
   const locale = useLocale();
@@ -55,19 +55,17 @@ const OverviewSection: FC<{overview: JobOverview}> = ({overview: {job, timeEntri
           ]}
         />
         {contactPhone !== null && (
-          <Button
-            variant="soft"
+          <ContactLink
             icon={Phone}
-            label={contactPhone}
+            text={contactPhone}
             accessibilityLabel={t('job.call', {number: contactPhone})}
             onPress={() => run(() => share.openLink(toPhoneUrl(contactPhone)))}
           />
         )}
         {contactEmail !== null && (
-          <Button
-            variant="soft"
+          <ContactLink
             icon={Mail}
-            label={contactEmail}
+            text={contactEmail}
             accessibilityLabel={t('job.mail', {address: contactEmail})}
             onPress={() => run(() => share.openLink(toMailUrl(contactEmail)))}
           />

@@ -103,7 +103,10 @@ const MarkupWorkspace: FC<Props> = ({job, photo, background}) => {
             onReset={() => run(handleReset)}
             onZoom={() => canvas.current?.stepZoom()}
           />
-          <BrushToolbar brush={editor.brush} onChange={editor.updateBrush} />
+          <BrushToolbar
+            brush={{...editor.brush, ...editor.selectedShape}}
+            onChange={editor.updateBrush}
+          />
         </Flex>
       </Flex>
     </DetailShell>

@@ -2,23 +2,25 @@ import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {Columns2, ShieldAlert, ShieldCheck} from '../../../components/icons';
 import {Badge, Button, DescriptionList, Flex, Panel, ThemedText} from '../../../components/ui';
+import type {JobOverview} from '../../../data/jobs/records';
 import type {PhotoTile} from '../../../data/photos/tiles';
 import {useLocale} from '../../../hooks/useLocale';
 import {statusTones} from '../../../theme';
 import type {Photo} from '../../../types/photo';
 import {findPhotoPairs} from '../../../utils/photoPairs';
 import {useStack} from '../../routes';
-import AddRecordButton from './AddRecordButton';
+import LinkedRecords from './LinkedRecords';
 import ThumbnailRow from './ThumbnailRow';
 
 interface Props {
+  overview: JobOverview;
   photo: Photo;
   /** All photos of the job. */
   tiles: readonly PhotoTile[];
   onSelectPhoto(photoId: string): void;
 }
 
-const PhotoInfo: FC<Props> = ({photo, tiles, onSelectPhoto}) => {
+const PhotoInfo: FC<Props> = ({overview, photo, tiles, onSelectPhoto}) => {
   const {t, format} = useLocale();
   const navigation = useStack();
   const {id: photoId, jobId, integrity} = photo;
@@ -47,10 +49,7 @@ const PhotoInfo: FC<Props> = ({photo, tiles, onSelectPhoto}) => {
             onPress={() => navigation.push('Camera', {jobId, beforePhotoId: photoId})}
           />
         )}
-        <AddRecordButton
-          category={photo.category}
-          onPress={route => navigation.push(route, {jobId, photoId})}
-        />
+        <LinkedRecords overview={overview} photo={photo} />
         <DescriptionList
           items={[
             {label: t('photos.location'), value: format.position(photo) ?? t('photos.noLocation')},

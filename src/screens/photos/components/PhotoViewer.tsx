@@ -1,6 +1,6 @@
 import {useRef, useState, type FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ChevronLeft, ChevronRight, Eraser, ImageOff, ZoomIn} from '../../../components/icons';
+import {ChevronLeft, ChevronRight, EyeOff, ImageOff, ZoomIn} from '../../../components/icons';
 import {AutoSizer, EmptyView, Flex, IconButton} from '../../../components/ui';
 import {useImageSource} from '../../../hooks/runtime';
 import {useLocale} from '../../../hooks/useLocale';
@@ -54,7 +54,7 @@ const PhotoViewer: FC<Props> = ({photo, hasPrevious, hasNext, onStep}) => {
         {photo.workingPath !== null && (
           <IconButton
             variant="dark"
-            icon={Eraser}
+            icon={EyeOff}
             label={t('photos.withoutMarkup')}
             checked={!showsMarkup}
             onPress={() => setHiddenWorkingPath(showsMarkup ? photo.workingPath : null)}

@@ -119,12 +119,12 @@ const SignatureStep: FC<Props> = ({
             enterKeyHint="done"
           />
         </FormProvider>
-        <ThemedText variant="strong" color="heading">
-          {t('customer.statement')}
-        </ThemedText>
       </ScrollContainer>
       {/* Outside the scroll view, so that a stroke never scrolls the page. */}
-      <Flex gap="xs" style={styles.padArea}>
+      <Flex gap="sm" style={styles.padArea}>
+        <ThemedText variant="strong" color="heading" centred>
+          {t('customer.statement')}
+        </ThemedText>
         <SignaturePad
           accessibilityLabel={t('customer.pad')}
           strokes={strokes.value}
@@ -144,7 +144,7 @@ const SignatureStep: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  padArea: {height: '50%', paddingHorizontal: space.sm, paddingBottom: space.md},
+  padArea: {height: '52%', paddingHorizontal: space.sm, paddingBottom: space.md},
 });
 
 export default SignatureStep;
