@@ -21,6 +21,15 @@ body {
   overflow: clip;
 }
 
+/* On a phone, icons do not shrink and a focused field has only its own border. */
+#app svg {
+  flex-shrink: 0;
+}
+
+#app :is(input, textarea) {
+  outline: none;
+}
+
 @media (min-width: 900px) {
   body {
     display: flex;

@@ -26,6 +26,8 @@ export const createShare = (tempDirectory: string): ShareService => {
       const {saveResult} = deviceState.getValue();
       if (saveResult === 'saved') {
         await startDownload('save', file);
+      } else {
+        recordEvent('save');
       }
       return saveResult;
     },
