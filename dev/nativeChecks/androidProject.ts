@@ -102,4 +102,9 @@ export const androidChecks: Checks = {
     assertManifest('application', 'android:enableOnBackInvokedCallback', '');
     assertHasCode(`${KOTLIN_DIR}/MainActivity.kt`, 'fragmentFactory = RNScreensFragmentFactory()');
   },
+
+  'phones are locked to portrait and tablets are not': () => {
+    assertHasCode(`${KOTLIN_DIR}/MainActivity.kt`, 'ActivityInfo.SCREEN_ORIENTATION_PORTRAIT');
+    assertManifest('activity', 'android:screenOrientation', '');
+  },
 };
