@@ -80,7 +80,9 @@ export const createFilePickers = (
     photos: selection => disk.writing(() => photos(selection)),
     document: () => disk.writing(document),
     release: async () => {
-      await Promise.all(copies.splice(0).map(disk.remove));
+      // Callers run this in `finally`, where a rejection would discard a successful import.
+      // `disk.prepare` removes any remaining copy at the next launch.
+      await Promise.allSettled(copies.splice(0).map(disk.remove));
       await disk.sweep(folderOf(disk.tempDir), ANDROID_COPY);
     },
   };

@@ -97,3 +97,13 @@ test("release removes the pickers' copies and leaves the files beside them", asy
   expect(fs.readdirSync(tmp)).toEqual(['shot.jpg']);
   expect(fs.readdirSync(cache)).toEqual(['VisionCamera_1.jpg']);
 });
+
+test('release resolves when a copy cannot be removed', async () => {
+  const {pickers, launchImageLibrary, library, tmp} = setUp();
+  fs.writeFileSync(`${tmp}/picked.jpg`, 'x');
+  launchImageLibrary.mockResolvedValue({assets: [{uri: `file://${tmp}/picked.jpg`}]});
+  await pickers.photos('one');
+  library.unlink.mockRejectedValue(new Error('EPERM'));
+
+  await expect(pickers.release()).resolves.toBeUndefined();
+});
