@@ -2,6 +2,7 @@
 const LAYERS = [
   ['test'],
   ['dev'],
+  ['App.tsx', 'src/startApp.ts'],
   ['src/navigation'],
   ['src/screens'],
   ['src/hooks', 'src/redux'],
@@ -37,12 +38,9 @@ module.exports = {
       {
         zones: [
           ...layerZones,
-          {target: 'App.tsx', from: ['dev', 'test']},
+
           {
-            target: [
-              'App.tsx',
-              ...LAYERS.flat().filter(path => !['test', 'src/services'].includes(path)),
-            ],
+            target: LAYERS.flat().filter(path => !['test', 'src/services'].includes(path)),
             from: 'src/services/native',
             message: 'Only index.js imports the native adapters.',
           },

@@ -23,6 +23,25 @@ const OFFLINE_ARGS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
 ];
 
+// Without these, each new browser context spends over a second of CPU time on software
+// compositing and on rendering the address bar's hidden pop-ups. Chromium keeps only the last
+// `--disable-features`, so it also lists the background services that Playwright disables.
+const HEADLESS_ARGS = [
+  '--disable-gpu-compositing',
+  `--disable-features=${[
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'SpareRendererForSitePerProcess',
+    'AimEnabled',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+    'PaintHolding',
+    'DestroyProfileOnBrowserClose',
+  ].join(',')}`,
+];
+
 const findChromium = (): string => {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
   const pathCandidates = PATH.split(delimiter).flatMap(directory =>
@@ -44,7 +63,7 @@ const findChromium = (): string => {
 /** Throws `ServiceError('unavailable')` if no Chromium is installed. */
 export const getLaunchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
-  args: OFFLINE_ARGS,
+  args: [...OFFLINE_ARGS, ...HEADLESS_ARGS],
 });
 
 export const launchChromium = async (): Promise<Browser> => {

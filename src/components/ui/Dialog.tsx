@@ -20,7 +20,7 @@ interface Props {
 }
 
 const Dialog: FC<Props> = ({icon, tone, title, text, onDismiss, buttons, children}) => (
-  <Scrim label={title} place="centre" onDismiss={onDismiss} style={styles.dialog}>
+  <Scrim label={title} position="centre" onDismiss={onDismiss} style={styles.dialog}>
     <ScrollContainer>
       <IconTile icon={icon} tone={tone} />
       <ThemedText variant="title" color="heading" role="heading">

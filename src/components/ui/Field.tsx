@@ -4,6 +4,7 @@ import {colors, radius, size, space} from '../../theme';
 import {CircleAlert} from '../icons';
 import Flex from './Flex';
 import ThemedText from './ThemedText';
+import {useAnnouncement} from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -19,6 +20,18 @@ interface Props extends FieldProps {
 
 const REQUIRED_MARK = ' *';
 
+export const FieldError: FC<{label: string; message: string}> = ({label, message}) => {
+  useAnnouncement(`${label}. ${message}`);
+  return (
+    <Flex row gap="xs" role="alert">
+      <CircleAlert size={size.smallIcon} color={colors.dangerText} />
+      <ThemedText variant="caption" color="dangerText">
+        {message}
+      </ThemedText>
+    </Flex>
+  );
+};
+
 /** The label over a control, and its error or hint under it. */
 const Field: FC<Props> = ({ref, label, required, hint, error, children}) => (
   <View ref={ref} collapsable={false} style={styles.field}>
@@ -31,14 +44,7 @@ const Field: FC<Props> = ({ref, label, required, hint, error, children}) => (
       )}
     </ThemedText>
     {children}
-    {error !== undefined && (
-      <Flex row gap="xs" role="alert" aria-live="polite">
-        <CircleAlert size={size.smallIcon} color={colors.dangerText} />
-        <ThemedText variant="caption" color="dangerText">
-          {error}
-        </ThemedText>
-      </Flex>
-    )}
+    {error !== undefined && <FieldError label={label} message={error} />}
     {hint !== undefined && (
       <ThemedText variant="caption" color="secondary">
         {hint}

@@ -4,6 +4,7 @@ import {radius, size, space, tones} from '../../theme';
 import {CircleCheck, Info, TriangleAlert, type IconComponent} from '../icons';
 import Flex from './Flex';
 import ThemedText from './ThemedText';
+import {useAnnouncement} from './useAnnouncement';
 
 const ICONS = {blue: Info, green: CircleCheck, amber: TriangleAlert, red: TriangleAlert};
 export type NoticeTone = keyof typeof ICONS;
@@ -18,9 +19,10 @@ interface Props {
 
 const Notice: FC<Props> = ({text, tone = 'blue', icon: Icon = ICONS[tone], children}) => {
   const {fill, text: color} = tones[tone];
+  useAnnouncement(tone === 'blue' ? undefined : text);
   return (
     <Flex gap="sm" style={[styles.notice, {backgroundColor: fill, borderColor: color}]}>
-      <Flex row gap="md" role={tone === 'red' ? 'alert' : undefined} aria-live="polite">
+      <Flex row gap="md" role={tone === 'red' ? 'alert' : undefined}>
         <Icon size={size.icon} color={color} />
         <ThemedText style={{color}}>{text}</ThemedText>
       </Flex>

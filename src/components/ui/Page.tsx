@@ -1,44 +1,41 @@
 import type {FC, ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, shadows, size, space} from '../../theme';
 import Flex from './Flex';
 import GradientBackground from './GradientBackground';
+import KeyboardInsetView from './KeyboardInsetView';
 
 interface Props {
-  /** The stage of camera and markup, which uses a tablet's whole width. */
+  /** A dark, full-width page, for the camera and the markup editor. */
   dark?: boolean;
-  /** A tab's page: the tab bar keeps clear of the home bar for it. */
+  /** Omits the bottom inset, which the tab bar applies. */
   inTabs?: boolean;
   /** Buttons, pinned within reach of the thumb and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Every screen's ground. It keeps content clear of notch, home bar and keyboard. */
+/** The root view of every screen. Applies the safe-area and keyboard insets. */
 const Page: FC<Props> = ({dark, inTabs, footer, children}) => {
   const {top, left, right, bottom} = useSafeAreaInsets();
-  const sides = {paddingLeft: left, paddingRight: right};
-  const foot = {paddingBottom: inTabs ? 0 : bottom};
+  const sidePadding = {paddingLeft: left, paddingRight: right};
+  const bottomPadding = {paddingBottom: inTabs ? 0 : bottom};
   return (
     <View style={dark ? styles.dark : styles.light}>
       {!dark && <GradientBackground kind="page" />}
-      {/* Drawn edge to edge, Android no longer makes room for the keyboard either. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-foot.paddingBottom}
-        style={styles.fill}>
-        <Flex fill style={[sides, {paddingTop: top}, !footer && foot]}>
+      <KeyboardInsetView bottomInset={bottomPadding.paddingBottom} style={styles.fill}>
+        <Flex fill style={[sidePadding, {paddingTop: top}, !footer && bottomPadding]}>
           <Flex fill style={!dark && styles.column}>
             {children}
           </Flex>
         </Flex>
         {!!footer && (
-          <View style={[styles.footer, sides, foot]}>
+          <View style={[styles.footer, sidePadding, bottomPadding]}>
             <View style={[styles.column, styles.buttons]}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </View>
   );
 };

@@ -23,7 +23,7 @@ interface Props {
 const Sheet: FC<Props> = ({title, closeLabel, onClose, footer, fullHeight, children}) => (
   <Scrim
     label={title}
-    place="foot"
+    position="bottom"
     onDismiss={onClose}
     style={[
       styles.sheet,

@@ -1,5 +1,5 @@
 import {createContext, use, useEffect, useState, type FC, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, shadows, space} from '../../theme';
 import Notice, {type NoticeTone} from './Notice';
@@ -14,8 +14,8 @@ const ToastContext = createContext<(toast: ToastMessage | null) => void>(() => u
 /** Null takes the present one away. */
 export const useToast = (): ((toast: ToastMessage | null) => void) => use(ToastContext);
 
-const GOOD_NEWS = 2500;
-const BAD_NEWS = 7000;
+const SUCCESS_DURATION_MS = 2500;
+const ERROR_DURATION_MS = 7000;
 
 interface Props {
   children: ReactNode;
@@ -29,8 +29,11 @@ export const ToastHost: FC<Props> = ({children}) => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(null), toast.tone ? BAD_NEWS : GOOD_NEWS);
+
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.tone ? ERROR_DURATION_MS : SUCCESS_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

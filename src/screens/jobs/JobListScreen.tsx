@@ -79,7 +79,7 @@ const JobListScreen: FC = () => {
           </Flex>
           <JobFilterBar filter={filter} today={today} onChange={updateFilter} />
           <Flex row wrap style={[styles.toolbar, styles.counts]}>
-            <ThemedText variant="caption" color="secondary" aria-live="polite">
+            <ThemedText variant="caption" color="secondary">
               {page.matching === page.total
                 ? t('jobs.count', {count: page.total})
                 : t('jobs.matching', {matching: page.matching, total: page.total})}

@@ -39,7 +39,9 @@ export const useBackupActions = (): BackupActions => {
   /** Null when the picker or the check is cancelled. */
   const pickAndStageBackup = async (): Promise<StagedBackup | null> => {
     try {
-      const file = await services.pickers.document();
+      const file = await runLongTask(t('backup.import'), () => services.pickers.document(), {
+        cancellable: false,
+      });
       return (
         file &&
         (await runLongTask(t('backup.checking'), monitor =>
@@ -76,9 +78,9 @@ export const useBackupActions = (): BackupActions => {
       if (!file) {
         return;
       }
-      const result = await services.share
-        .save(file)
-        .finally(() => removeTempPath(repository, file.path));
+      const result = await runLongTask(t('backup.save'), () => services.share.save(file), {
+        cancellable: false,
+      }).finally(() => removeTempPath(repository, file.path));
       if (result === 'saved') {
         await saveSettings({lastBackupAt: repository.now()});
         showToast({text: t('backup.saved')});

@@ -2,6 +2,7 @@ import {Images} from '../../components/icons';
 import {useRuntime} from '../../hooks/runtime';
 import {useDialogs} from '../../hooks/useDialogs';
 import {useLocale} from '../../hooks/useLocale';
+import {useLongTask} from '../../hooks/useLongTask';
 import {ServiceError, type PickedFile} from '../../services';
 
 type PickPhotos = (
@@ -13,6 +14,7 @@ type PickPhotos = (
 export const usePhotoPicker = (): PickPhotos => {
   const {t} = useLocale();
   const {pickers, permissions} = useRuntime().services;
+  const runLongTask = useLongTask();
   const {showQuestion} = useDialogs(t);
 
   const handlePickerError = async (error: unknown): Promise<PickedFile[]> => {
@@ -34,7 +36,12 @@ export const usePhotoPicker = (): PickPhotos => {
 
   return async (selection, onPick) => {
     try {
-      const [firstFile, ...otherFiles] = await pickers.photos(selection).catch(handlePickerError);
+      // The phone copies the files after its picker has closed, which can take seconds.
+      const [firstFile, ...otherFiles] = await runLongTask(
+        t('camera.library'),
+        () => pickers.photos(selection),
+        {cancellable: false},
+      ).catch(handlePickerError);
       if (firstFile) {
         await onPick([firstFile, ...otherFiles]);
       }

@@ -1,6 +1,6 @@
 import {useEffect, type FC} from 'react';
 import {useToast} from '../../components/ui';
-import {useJobRecords} from '../../data/jobs/recordHooks';
+import {useJobRecords} from '../../data/jobs/hooks';
 import {useLocale, useReportLocale} from '../../hooks/useLocale';
 import type {ScreenProps} from '../routes';
 import {LoadingScreen} from '../shared/withJob';

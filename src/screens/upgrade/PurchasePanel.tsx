@@ -56,9 +56,7 @@ const PurchasePanel: FC<{billing: BillingService}> = ({billing}) => {
       {isWaiting && (
         <Flex row gap="sm">
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <ThemedText color="secondary" aria-live="polite">
-            {t('pro.waiting')}
-          </ThemedText>
+          <ThemedText color="secondary">{t('pro.waiting')}</ThemedText>
         </Flex>
       )}
       <Button

@@ -1,5 +1,5 @@
 import {useState, type FC} from 'react';
-import {Button, Flex, Input, ThemedText} from '../../../components/ui';
+import {Button, Flex, Input, ThemedText, useAnnouncement} from '../../../components/ui';
 import {requiredText} from '../../../data/inputFields';
 import {useLocale} from '../../../hooks/useLocale';
 
@@ -17,6 +17,7 @@ const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}
   const [text, setText] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
   const parsed = requiredText(locale, 'prose').safeParse(text);
+  useAnnouncement(initialText);
 
   return (
     <>
@@ -34,7 +35,7 @@ const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}
           <ThemedText variant="label" color="primaryDeep">
             {t('assistant.suggestion')}
           </ThemedText>
-          <ThemedText aria-live="polite">{text}</ThemedText>
+          <ThemedText>{text}</ThemedText>
         </>
       )}
       <ThemedText variant="caption" color="secondary">

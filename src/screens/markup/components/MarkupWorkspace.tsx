@@ -4,6 +4,7 @@ import {Eraser} from '../../../components/icons';
 import {AutoSizer, Button, Flex, ThemedText, useShowOverlay} from '../../../components/ui';
 import {saveMarkup} from '../../../data/photos/markup';
 import DrawingCanvas, {type DrawingCanvasHandle} from '../../../drawing/DrawingCanvas';
+import {CANVAS_EDGE_INSET} from '../../../drawing/edgeInset';
 import type {DrawingBackground} from '../../../drawing/render';
 import {useRuntime} from '../../../hooks/runtime';
 import {useAction} from '../../../hooks/useAction';
@@ -77,22 +78,25 @@ const MarkupWorkspace: FC<Props> = ({job, photo, background}) => {
           onPress={() => run(handleSave)}
         />
       }>
-      <Flex fill style={busy && styles.inert}>
-        <AutoSizer>
-          {canvasSize => (
-            <DrawingCanvas
-              ref={canvas}
-              editable
-              label={t('markup.canvas')}
-              canvasSize={canvasSize}
-              background={background}
-              shapes={editor.shapes}
-              selected={editor.selectedShape}
-              brush={editor.brush}
-              onGestureEnd={editor.handleGesture}
-            />
-          )}
-        </AutoSizer>
+      {/* Not collapsable: Android would re-parent the canvas when `pointerEvents` changes. */}
+      <Flex fill collapsable={false} style={busy && styles.inert}>
+        <Flex fill style={styles.canvasArea}>
+          <AutoSizer>
+            {canvasSize => (
+              <DrawingCanvas
+                ref={canvas}
+                editable
+                label={t('markup.canvas')}
+                canvasSize={canvasSize}
+                background={background}
+                shapes={editor.shapes}
+                selected={editor.selectedShape}
+                brush={editor.brush}
+                onGestureEnd={editor.handleGesture}
+              />
+            )}
+          </AutoSizer>
+        </Flex>
         <Flex gap="xs" style={styles.toolbars}>
           <ThemedText variant="caption" color="white" centred maxFontSizeMultiplier={1.15}>
             {editor.brush.tool === 'text' ? t('markup.textHint') : t('markup.drawHint')}
@@ -114,6 +118,7 @@ const MarkupWorkspace: FC<Props> = ({job, photo, background}) => {
 };
 
 const styles = StyleSheet.create({
+  canvasArea: {marginHorizontal: CANVAS_EDGE_INSET},
   inert: {pointerEvents: 'none'},
   toolbars: {
     width: '100%',

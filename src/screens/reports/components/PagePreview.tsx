@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {Image, StyleSheet, Text, View} from 'react-native';
+import {Image, PixelRatio, Platform, StyleSheet, Text, View} from 'react-native';
 import {useImageSource} from '../../../hooks/runtime';
 import {
   PAGE,
@@ -16,6 +16,12 @@ const A4_ASPECT_RATIO = 210 / 297;
 /** The 15 mm print margin, in the units of `PAGE`. */
 const PAGE_MARGIN = (PAGE.width * 15) / 180;
 
+/** Android rounds a font size up to whole pixels, which would push a full line out of its cell. */
+const getFontSize = (size: number): number =>
+  Platform.OS === 'android'
+    ? (Math.floor(size * PixelRatio.get()) - 0.01) / PixelRatio.get()
+    : size;
+
 const ItemView: FC<{item: Item; scale: number}> = ({item, scale}) => {
   const getImageSource = useImageSource();
   if (item.kind === 'text') {
@@ -29,7 +35,7 @@ const ItemView: FC<{item: Item; scale: number}> = ({item, scale}) => {
         style={{
           color,
           fontFamily: fonts[weight],
-          fontSize: size * scale,
+          fontSize: getFontSize(size * scale),
           lineHeight,
           height: lineHeight,
         }}>

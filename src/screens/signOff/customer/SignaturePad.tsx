@@ -1,5 +1,5 @@
 import {useMemo, type FC} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AutoSizer} from '../../../components/ui';
 import DrawingCanvas from '../../../drawing/DrawingCanvas';
 import {createSignatureBackground} from '../../../drawing/render';
@@ -19,15 +19,15 @@ interface Props {
 
 const PEN: Brush = {tool: 'pen', color: 'black', weight: 'medium'};
 const BORDER_WIDTH = 2;
+const ASPECT_RATIO = SIGNATURE_SIZE.width / SIGNATURE_SIZE.height;
 
 /** The largest canvas with the signature's aspect ratio that fits `available` with its border. */
 const getCanvasSize = (available: PixelSize): PixelSize => {
-  const aspectRatio = SIGNATURE_SIZE.width / SIGNATURE_SIZE.height;
   const width = Math.min(
     available.width - 2 * BORDER_WIDTH,
-    (available.height - 2 * BORDER_WIDTH) * aspectRatio,
+    (available.height - 2 * BORDER_WIDTH) * ASPECT_RATIO,
   );
-  return {width, height: width / aspectRatio};
+  return {width, height: width / ASPECT_RATIO};
 };
 
 const SignaturePad: FC<Props> = ({accessibilityLabel, strokes, hasError, onStroke}) => {
@@ -35,32 +35,34 @@ const SignaturePad: FC<Props> = ({accessibilityLabel, strokes, hasError, onStrok
   const background = useMemo(() => createSignatureBackground(skia), [skia]);
 
   const handleGesture = (result: GestureResult): void => {
-    Keyboard.dismiss();
     if (result.kind === 'drawn') {
       onStroke(result.shape);
     }
   };
 
   return (
-    <AutoSizer>
-      {available => (
-        <View style={[styles.frame, hasError && styles.invalid]}>
-          <DrawingCanvas
-            label={accessibilityLabel}
-            canvasSize={getCanvasSize(available)}
-            background={background}
-            shapes={strokes}
-            brush={PEN}
-            onGestureEnd={handleGesture}
-          />
-          <View style={styles.baseline} />
-        </View>
-      )}
-    </AutoSizer>
+    <View style={styles.container}>
+      <AutoSizer>
+        {available => (
+          <View style={[styles.frame, hasError && styles.invalid]}>
+            <DrawingCanvas
+              label={accessibilityLabel}
+              canvasSize={getCanvasSize(available)}
+              background={background}
+              shapes={strokes}
+              brush={PEN}
+              onGestureEnd={handleGesture}
+            />
+            <View style={styles.baseline} />
+          </View>
+        )}
+      </AutoSizer>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  container: {width: '100%', aspectRatio: ASPECT_RATIO, flexShrink: 1},
   frame: {
     borderWidth: BORDER_WIDTH,
     borderColor: colors.primary,

@@ -3,12 +3,21 @@ import {useEffect, type FC} from 'react';
 import {FormProvider, useController, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Check, Eraser} from '../../../components/icons';
-import {Button, Flex, RadioGroup, ScrollContainer, ThemedText} from '../../../components/ui';
+import {
+  Button,
+  Flex,
+  RadioGroup,
+  ScrollContainer,
+  ThemedText,
+  FieldError,
+  useKeyboardTop,
+} from '../../../components/ui';
 import {
   createSignatureFormSchema,
   saveSignature,
   type SignatureInput,
 } from '../../../data/signatures/signing';
+import {CANVAS_EDGE_INSET} from '../../../drawing/edgeInset';
 import {useRuntime, useSetting} from '../../../hooks/runtime';
 import {useLocalizedAction} from '../../../hooks/useLocalizedAction';
 import type {Locale} from '../../../i18n/locale';
@@ -55,6 +64,7 @@ const SignatureStep: FC<Props> = ({
     field: strokes,
     fieldState: {error: strokeError},
   } = useController({control, name: 'strokes'});
+  const isKeyboardOpen = useKeyboardTop() !== undefined;
   const hasStrokes = strokes.value.length > 0;
 
   useEffect(() => onDirtyChange(hasStrokes), [onDirtyChange, hasStrokes]);
@@ -121,30 +131,36 @@ const SignatureStep: FC<Props> = ({
         </FormProvider>
       </ScrollContainer>
       {/* Outside the scroll view, so that a stroke never scrolls the page. */}
-      <Flex gap="sm" style={styles.padArea}>
-        <ThemedText variant="strong" color="heading" centred>
-          {t('customer.statement')}
-        </ThemedText>
-        <SignaturePad
-          accessibilityLabel={t('customer.pad')}
-          strokes={strokes.value}
-          hasError={strokeError !== undefined}
-          onStroke={stroke => strokes.onChange([...form.getValues('strokes'), stroke])}
-        />
-        <ThemedText
-          variant="caption"
-          centred
-          aria-live="polite"
-          color={strokeError ? 'dangerText' : 'secondary'}>
-          {strokeError?.message ?? t('customer.padHint')}
-        </ThemedText>
-      </Flex>
+      {!isKeyboardOpen && (
+        <Flex gap="sm" style={styles.padArea}>
+          <ThemedText variant="strong" color="heading">
+            {t('customer.statement')}
+          </ThemedText>
+          <SignaturePad
+            accessibilityLabel={t('customer.pad')}
+            strokes={strokes.value}
+            hasError={strokeError !== undefined}
+            onStroke={stroke => strokes.onChange([...form.getValues('strokes'), stroke])}
+          />
+          {strokeError?.message ? (
+            <FieldError label={t('customer.pad')} message={strokeError.message} />
+          ) : (
+            <ThemedText variant="caption" color="secondary">
+              {t('customer.padHint')}
+            </ThemedText>
+          )}
+        </Flex>
+      )}
     </CustomerPage>
   );
 };
 
 const styles = StyleSheet.create({
-  padArea: {height: '52%', paddingHorizontal: space.sm, paddingBottom: space.md},
+  padArea: {
+    maxHeight: '60%',
+    paddingHorizontal: Math.max(space.lg, CANVAS_EDGE_INSET),
+    paddingBottom: space.md,
+  },
 });
 
 export default SignatureStep;
