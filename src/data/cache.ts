@@ -12,6 +12,8 @@ export const cache = createApi({
   tagTypes: ['lists', 'job'],
   // A screen that opens never starts from an old copy.
   keepUnusedDataFor: 0,
+  // The default waits for every pending query, so one slow query would keep all screens stale.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

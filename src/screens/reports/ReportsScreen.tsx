@@ -3,10 +3,12 @@ import {FileText, Share2} from '../../components/icons';
 import {Button, Chip, ChipBar, Flex, Panel, useToast} from '../../components/ui';
 import {editJob} from '../../data/jobs/writes';
 import {createReport, prepareReportShare, type ReportRequest} from '../../data/reports/reports';
+import {jobTable} from '../../data/tables';
 import {useRuntime, useSetting} from '../../hooks/runtime';
 import {useAction} from '../../hooks/useAction';
 import {useLocale, useReportLocale} from '../../hooks/useLocale';
 import {useLongTask} from '../../hooks/useLongTask';
+import {pickLanguage} from '../../i18n/languages';
 import {REPORT_TYPES, type Report, type ReportType} from '../../types/report';
 import DetailShell from '../shared/DetailShell';
 import {appendCount} from '../shared/labels';
@@ -26,6 +28,7 @@ const ReportsScreen: FC<JobScreenProps> = ({overview: {job, reports}}) => {
   const [tab, setTab] = useState<'preview' | 'saved'>('preview');
   const [type, setType] = useState<ReportType>('full');
   const [createdId, setCreatedId] = useState<string>();
+  const defaultLanguage = useSetting('reportLanguage');
   const language = useReportLocale(job).language.code;
   const request: ReportRequest = {
     jobId: job.id,
@@ -40,8 +43,11 @@ const ReportsScreen: FC<JobScreenProps> = ({overview: {job, reports}}) => {
   );
 
   const createPdf = async (): Promise<void> => {
+    // Read from the database: right after a language change, `job` is still the cached record.
+    const {reportLanguage} = await jobTable.get(repository.db, job.id);
+    const currentLanguage = pickLanguage([reportLanguage ?? defaultLanguage]).code;
     const report = await runLongTask(t('reports.creating'), monitor =>
-      createReport(repository, request, monitor),
+      createReport(repository, {...request, language: currentLanguage}, monitor),
     );
     if (report) {
       setCreatedId(report.id);

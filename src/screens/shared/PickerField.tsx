@@ -27,12 +27,12 @@ interface WheelProps {
   onChange(value: string): void;
 }
 
-const SystemPicker: FC<WheelProps & {unseen?: boolean}> = ({
+const SystemPicker: FC<WheelProps & {transparent?: boolean}> = ({
   label,
   options,
   value,
   onChange,
-  unseen,
+  transparent,
 }) => (
   <Picker
     accessibilityLabel={label}
@@ -40,7 +40,7 @@ const SystemPicker: FC<WheelProps & {unseen?: boolean}> = ({
     selectedValue={value}
     onValueChange={(picked, index) => !options[index]?.heading && onChange(picked)}
     itemStyle={styles.wheelItem}
-    style={unseen && styles.unseen}>
+    style={transparent && styles.transparent}>
     {options.map(({heading, ...option}) => (
       <Picker.Item
         key={option.value}
@@ -79,7 +79,7 @@ const WheelSheet: FC<Omit<WheelProps, 'onChange'> & {onClose(value: string | nul
 
 /**
  * The system's picker behind a face of ours. On iOS it is a tall wheel, which
- * opens in a sheet. Elsewhere it lies unseen over the face and opens by itself.
+ * opens in a sheet. Elsewhere it lies transparent over the face and opens by itself.
  */
 const PickerField: FC<WheelProps & FieldProps> = ({options, value, onChange, ...field}) => {
   const present = useShowOverlay();
@@ -102,7 +102,7 @@ const PickerField: FC<WheelProps & FieldProps> = ({options, value, onChange, ...
       ) : (
         <View>
           <View aria-hidden>{face}</View>
-          <SystemPicker {...wheel} onChange={onChange} unseen />
+          <SystemPicker {...wheel} onChange={onChange} transparent />
         </View>
       )}
     </Field>
@@ -111,8 +111,14 @@ const PickerField: FC<WheelProps & FieldProps> = ({options, value, onChange, ...
 
 const styles = StyleSheet.create({
   wheelItem: {color: colors.text},
-  // Not quite transparent, or Android's screen reader would pass over it.
-  unseen: {...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.011},
+  // TalkBack skips a view whose opacity is 0.
+  transparent: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    height: '100%',
+    color: colors.clear,
+    opacity: 0.011,
+  },
 });
 
 export default PickerField;
