@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
