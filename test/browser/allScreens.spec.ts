@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {LANGUAGES} from '../../src/i18n/languages';
 import {expect, test} from './support/app';
-import {findSmallTargets, findTextProblems} from './support/layoutAudit';
+import {findSmallTargets, findTextProblems, scaleText} from './support/layoutAudit';
 import {visitAllScreens} from './support/screenTour';
 
 const MIN_TARGET_SIZE = 48;
@@ -20,6 +20,13 @@ for (const {code, name} of LANGUAGES) {
     });
   });
 }
+
+test('no screen has clipped text in German at a text size of 125%', async ({app, page}) => {
+  await scaleText(page, 1.25);
+  await visitAllScreens(app, 'de', async screenName => {
+    expect.soft(await findTextProblems(page), screenName).toEqual([]);
+  });
+});
 
 test('no screen has an axe violation', async ({app, page}) => {
   await visitAllScreens(app, 'en', async screenName => {

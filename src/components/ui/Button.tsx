@@ -21,6 +21,8 @@ interface Props {
   disabled?: boolean;
   /** For screen readers, where the label alone would not say what it acts on. */
   accessibilityLabel?: string;
+  /** The limit for the system's text size. */
+  maxFontSizeMultiplier?: number;
 }
 
 const Button: FC<Props> = ({
@@ -34,6 +36,7 @@ const Button: FC<Props> = ({
   busy,
   disabled,
   accessibilityLabel,
+  maxFontSizeMultiplier = 1.5,
 }) => {
   const {box, ink} = buttonVariants[variant];
   return (
@@ -50,7 +53,11 @@ const Button: FC<Props> = ({
       ]}>
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {Icon && !busy && <Icon size={size.icon} color={colors[ink]} />}
-      <ThemedText variant={stacked ? 'badge' : 'strong'} color={ink} centred>
+      <ThemedText
+        variant={stacked ? 'badge' : 'strong'}
+        color={ink}
+        centred
+        maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </ThemedText>
     </Touchable>

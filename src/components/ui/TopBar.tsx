@@ -32,7 +32,7 @@ const TopBar: FC<Props> = ({title, subtitle, leave, dark, children}) => (
         variant={leave ? 'title' : 'display'}
         color={dark ? 'white' : 'heading'}
         role="heading"
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={1.25}>
         {title}
       </ThemedText>
       {!!subtitle && (
@@ -40,7 +40,7 @@ const TopBar: FC<Props> = ({title, subtitle, leave, dark, children}) => (
           variant="caption"
           color={dark ? 'white' : 'secondary'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={1.25}>
           {subtitle}
         </ThemedText>
       )}

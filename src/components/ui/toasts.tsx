@@ -60,8 +60,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
-    maxWidth: 480,
+    maxWidth: '100%',
     marginTop: space.sm,
     borderRadius: radius.button,
     ...shadows.raised,

@@ -1,3 +1,5 @@
+import {typography} from '../../../src/theme';
+
 // The functions passed to `page.evaluate` run in the browser, so each declares its own helpers.
 
 /** Visible text that is a raw translation key, clipped, split inside a word, or outside the window. */
@@ -79,17 +81,17 @@ export const findSmallTargets = (page, minimumSize) =>
       );
   }, minimumSize);
 
-/** Multiplies each font size and line height in the style sheets, as the system's text size does. */
-export const scaleText = (page, factor) =>
-  page.evaluate(scale => {
-    const styles = [...document.styleSheets]
-      .flatMap(sheet => [...sheet.cssRules])
-      .map(rule => rule.style);
-    for (const style of styles) {
-      for (const property of ['fontSize', 'lineHeight']) {
-        if (style?.[property]?.endsWith('px')) {
-          style[property] = `${parseFloat(style[property]) * scale}px`;
-        }
-      }
-    }
-  }, factor);
+/** Enlarges the theme's text styles as the system's text size does, but without per-text limits. */
+export const scaleText = (page, factor) => {
+  const createRule = (property, value) =>
+    `[style*="${property}: ${value}px"] {${property}: ${value * factor}px !important}`;
+  const rules = Object.values(typography).flatMap(({fontSize, lineHeight = fontSize}) => [
+    createRule('font-size', fontSize),
+    createRule('line-height', lineHeight),
+  ]);
+  return page.addInitScript(css => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(css);
+    document.adoptedStyleSheets = [sheet];
+  }, rules.join('\n'));
+};

@@ -48,7 +48,13 @@ const EditToolbar: FC<Props> = ({editor, canReset, onReset, onZoom}) => {
           onPress={editor.deleteSelectedShape}
         />
       ) : (
-        <Button variant="dark" label={t('common.reset')} disabled={!canReset} onPress={onReset} />
+        <Button
+          variant="dark"
+          label={t('common.reset')}
+          maxFontSizeMultiplier={1.25}
+          disabled={!canReset}
+          onPress={onReset}
+        />
       )}
     </Flex>
   );

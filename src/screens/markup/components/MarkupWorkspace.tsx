@@ -74,6 +74,7 @@ const MarkupWorkspace: FC<Props> = ({job, photo, background}) => {
           large
           variant="primary"
           label={t('common.save')}
+          maxFontSizeMultiplier={1.25}
           busy={busy}
           onPress={() => run(handleSave)}
         />

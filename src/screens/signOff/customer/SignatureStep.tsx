@@ -21,11 +21,12 @@ import {CANVAS_EDGE_INSET} from '../../../drawing/edgeInset';
 import {useRuntime, useSetting} from '../../../hooks/runtime';
 import {useLocalizedAction} from '../../../hooks/useLocalizedAction';
 import type {Locale} from '../../../i18n/locale';
-import {space} from '../../../theme';
+import {colors, space} from '../../../theme';
 import type {JobRecords} from '../../../types/jobRecords';
 import {SIGNER_ROLES, type SignerRole} from '../../../types/report';
 import FormInput from '../../shared/FormInput';
 import CustomerPage from './CustomerPage';
+import JobSummary from './JobSummary';
 import SignaturePad from './SignaturePad';
 
 interface Props {
@@ -129,11 +130,12 @@ const SignatureStep: FC<Props> = ({
             enterKeyHint="done"
           />
         </FormProvider>
+        <JobSummary locale={locale} records={records} now={repository.now()} />
       </ScrollContainer>
       {/* Outside the scroll view, so that a stroke never scrolls the page. */}
       {!isKeyboardOpen && (
         <Flex gap="sm" style={styles.padArea}>
-          <ThemedText variant="strong" color="heading">
+          <ThemedText variant="strong" color="heading" maxFontSizeMultiplier={1.5}>
             {t('customer.statement')}
           </ThemedText>
           <SignaturePad
@@ -145,7 +147,7 @@ const SignatureStep: FC<Props> = ({
           {strokeError?.message ? (
             <FieldError label={t('customer.pad')} message={strokeError.message} />
           ) : (
-            <ThemedText variant="caption" color="secondary">
+            <ThemedText variant="caption" color="secondary" maxFontSizeMultiplier={1.25}>
               {t('customer.padHint')}
             </ThemedText>
           )}
@@ -158,6 +160,9 @@ const SignatureStep: FC<Props> = ({
 const styles = StyleSheet.create({
   padArea: {
     maxHeight: '60%',
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardEdge,
     paddingHorizontal: Math.max(space.lg, CANVAS_EDGE_INSET),
     paddingBottom: space.md,
   },
