@@ -23,7 +23,6 @@ export const colors = {
   hairline: '#E1E5EA',
   fieldFill: '#F4F5F7',
   fieldEdge: '#7A8494',
-  quietFill: '#F1F3F5',
   skeleton: '#DDE2E8',
   scrim: 'rgba(0, 0, 0, 0.4)',
 
@@ -80,7 +79,6 @@ export const radius = {
 export const size = {
   touch: 48,
   mainTouch: 56,
-  floating: 60,
   shutter: 76,
   thumbnail: 96,
   icon: 22,

@@ -11,7 +11,6 @@ import {
 
 /** From the mildest up. */
 export const SEVERITIES = ['note', 'minor', 'major', 'critical'] as const;
-export type Severity = (typeof SEVERITIES)[number];
 
 export const DEFECT_STATUSES = ['open', 'resolved'] as const;
 export type DefectStatus = (typeof DEFECT_STATUSES)[number];

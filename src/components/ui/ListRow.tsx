@@ -4,7 +4,7 @@ import {colors, radius, size, space} from '../../theme';
 import {ChevronRight, Circle, CircleCheck, Square, SquareCheck, type IconComponent} from '../icons';
 import Flex from './Flex';
 import Touchable from './Touchable';
-import ThemedText from './ThemedText';
+import ValueRow from './ValueRow';
 
 interface Props {
   title: string;
@@ -43,21 +43,12 @@ const ListRow: FC<Props> = ({
     <Touchable role={role} aria-checked={checked} onPress={() => onPress()} style={styles.row}>
       {Icon && <Icon size={size.icon} color={danger ? colors.dangerText : colors.primary} />}
       <Flex fill gap="xs">
-        <Flex row wrap style={styles.headline}>
-          <ThemedText variant="strong" color={danger ? 'dangerText' : 'heading'}>
-            {title}
-          </ThemedText>
-          {value !== undefined && (
-            <ThemedText variant="strong" color="primaryDeep">
-              {value}
-            </ThemedText>
-          )}
-        </Flex>
-        {!!detail && (
-          <ThemedText variant="caption" color="secondary">
-            {detail}
-          </ThemedText>
-        )}
+        <ValueRow
+          label={title}
+          labelColor={danger ? 'dangerText' : 'heading'}
+          value={value}
+          detail={detail}
+        />
         {children}
       </Flex>
       {Mark ? (
@@ -79,7 +70,6 @@ const styles = StyleSheet.create({
     minHeight: size.mainTouch,
     paddingVertical: space.sm,
   },
-  headline: {justifyContent: 'space-between', columnGap: space.md},
   track: {width: 52, padding: 3, borderRadius: radius.round, backgroundColor: colors.fieldEdge},
   trackOn: {backgroundColor: colors.primary, alignItems: 'flex-end'},
   knob: {width: 26, height: 26, borderRadius: radius.round, backgroundColor: colors.white},

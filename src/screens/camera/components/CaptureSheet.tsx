@@ -1,15 +1,15 @@
 import {useEffect, useState, type FC} from 'react';
 import {MapPin} from '../../../components/icons';
-import {Button, Input, ListRow, Notice, RadioGroup, Sheet} from '../../../components/ui';
+import {Button, ListRow, Notice, Sheet} from '../../../components/ui';
 import {editPhotos, type PhotoEdit} from '../../../data/photos/edits';
 import {useRuntime} from '../../../hooks/runtime';
 import {useAction, useErrorToast} from '../../../hooks/useAction';
 import {useLocale} from '../../../hooks/useLocale';
 import type {Photo, PhotoCategory} from '../../../types/photo';
-import {getCategoryOptions} from '../../photos/categoryOptions';
 import AddRecordButton, {type RecordFormRoute} from '../../photos/components/AddRecordButton';
 import {createCommentSchema} from '../../photos/photoFormSchema';
 import {LOCATION_WARNING_KEYS, usePhotoLocation, type LocationWarning} from '../usePhotoLocation';
+import CategoryAndComment from './CategoryAndComment';
 
 interface Props {
   /** Already stored. The sheet only edits it. */
@@ -77,19 +77,15 @@ const CaptureSheet: FC<Props> = ({photo, pendingLocation, commentHint, onClose})
           <Button grow large variant="primary" label={t('common.done')} onPress={saveAndClose} />
         </>
       }>
-      <RadioGroup
-        label={t('photos.category')}
-        columns={3}
-        options={getCategoryOptions(t)}
-        value={category}
-        onChange={selectCategory}
-      />
-      <Input
-        label={t('photos.comment')}
-        hint={commentText === '' ? undefined : commentHint}
-        value={commentText}
-        onChangeText={setCommentText}
-        error={comment.error?.issues[0]?.message}
+      <CategoryAndComment
+        category={category}
+        onCategoryChange={selectCategory}
+        commentProps={{
+          value: commentText,
+          onChangeText: setCommentText,
+          error: comment.error?.issues[0]?.message,
+          hint: commentText === '' ? undefined : commentHint,
+        }}
       />
       <ListRow
         role="switch"

@@ -1,12 +1,12 @@
 import {useState, type FC} from 'react';
 import {MapPin} from '../../../components/icons';
-import {Button, Input, ListRow, RadioGroup, Sheet} from '../../../components/ui';
+import {Button, ListRow, Sheet} from '../../../components/ui';
 import type {ImportTarget} from '../../../data/photos/importing';
 import {useSetting} from '../../../hooks/runtime';
 import {useLocale} from '../../../hooks/useLocale';
 import type {PhotoCategory} from '../../../types/photo';
-import {getCategoryOptions} from '../../photos/categoryOptions';
 import {createCommentSchema} from '../../photos/photoFormSchema';
+import CategoryAndComment from './CategoryAndComment';
 
 export type ImportOptions = Omit<ImportTarget, 'jobId'>;
 
@@ -40,18 +40,14 @@ const ImportSheet: FC<Props> = ({fileCount, initialCategory, onClose}) => {
           onPress={() => onClose({category, comment: comment.data, withPosition})}
         />
       }>
-      <RadioGroup
-        label={t('photos.category')}
-        columns={3}
-        options={getCategoryOptions(t)}
-        value={category}
-        onChange={setCategory}
-      />
-      <Input
-        label={t('photos.comment')}
-        value={commentText}
-        onChangeText={setCommentText}
-        error={comment.error?.issues[0]?.message}
+      <CategoryAndComment
+        category={category}
+        onCategoryChange={setCategory}
+        commentProps={{
+          value: commentText,
+          onChangeText: setCommentText,
+          error: comment.error?.issues[0]?.message,
+        }}
       />
       <ListRow
         role="switch"
