@@ -21,6 +21,9 @@ import TimerCard from '../../timer/components/TimerCard';
 import {toMailUrl, toPhoneUrl} from '../contactUrls';
 import ContactLink from './ContactLink';
 
+/** A longer title is set smaller, so that the timer stays visible without scrolling. */
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
 const OverviewSection: FC<{overview: JobOverview}> = ({overview: {job, timeEntries}}) => {
   const locale = useLocale();
   const {t, format} = locale;
@@ -34,7 +37,10 @@ const OverviewSection: FC<{overview: JobOverview}> = ({overview: {job, timeEntri
   return (
     <>
       <Flex gap="xs">
-        <ThemedText variant="display" color="heading" role="heading">
+        <ThemedText
+          variant={job.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          color="heading"
+          role="heading">
           {job.title}
         </ThemedText>
         <Flex row wrap gap="sm">
@@ -50,8 +56,8 @@ const OverviewSection: FC<{overview: JobOverview}> = ({overview: {job, timeEntri
           items={[
             {label: t('job.customer'), value: job.customerName},
             {label: t('job.projectNumber'), value: job.projectNumber},
-            {label: t('job.site'), value: job.siteAddress, wide: true},
-            {label: t('job.contact'), value: job.contactName, wide: true},
+            {label: t('job.site'), value: job.siteAddress},
+            {label: t('job.contact'), value: job.contactName},
           ]}
         />
         {contactPhone !== null && (

@@ -25,7 +25,7 @@ const JobSummary: FC<Props> = ({locale: {t, format, readingNames}, records, now}
           items={[
             {label: t('job.customer'), value: job.customerName},
             {label: t('job.projectNumber'), value: job.projectNumber},
-            {label: t('job.site'), value: job.siteAddress, wide: true},
+            {label: t('job.site'), value: job.siteAddress},
           ]}
         />
         <DescriptionList
