@@ -48,6 +48,14 @@ test.describe('for Pro on a supported device', () => {
     await expect.poll(() => readJob(app)).toMatchObject({workDone: 'Kessel gewartet.'});
   });
 
+  test('Back asks before it discards an edited draft', async ({app, device}) => {
+    await requestDraft(app);
+    await app.tapButton('Edit');
+    await app.getField('Suggestion').fill('Kessel gewartet.');
+    await device.pressBack();
+    await expect(app.getControl('dialog', 'Discard changes?')).toBeVisible();
+  });
+
   test('Discard writes nothing', async ({app}) => {
     await requestDraft(app);
     await app.tapButton('Discard');

@@ -27,7 +27,7 @@ test('unreadable settings offer a retry that keeps Pro', async ({app, device}) =
   await expect(app.getText(app.t('pro.active'))).toBeVisible();
 });
 
-test('a free user with five restored jobs keeps them all and cannot add one', async ({app}) => {
+test('a free user with five jobs sees them all and cannot add one', async ({app}) => {
   await app.seedJobs(5);
   await app.launch();
   await expect(app.getText('5 jobs')).toBeVisible();

@@ -40,6 +40,17 @@ test('starting a second timer offers to pause the first', async ({app, device}) 
   expect((await app.readRecords(otherJob.jobId)).timeEntries[0].endedAt).not.toBeNull();
 });
 
+test('a forgotten timer can be ended at an earlier time', async ({app, page}) => {
+  await app.launchWithJob({timeEntries: [{...MORNING_ENTRY, endedAt: null}]});
+  await app.tapButton('Time entries');
+  await app.getRow('Running since 08:00').tap();
+  await app.tapButton('Pause');
+  await page.getByLabel('End date').fill('2026-03-04');
+  await page.getByLabel('End time').fill('16:30');
+  await app.tapButton('Save');
+  await expect(app.getRow('08:00 – 16:30')).toContainText('8 h 30 min');
+});
+
 test.describe('time entries', () => {
   test.beforeEach(async ({app}) => {
     await app.launchWithJob({timeEntries: [MORNING_ENTRY]});

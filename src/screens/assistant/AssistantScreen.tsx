@@ -34,6 +34,7 @@ const AssistantScreen: FC<JobScreenProps> = ({overview: {job}}) => {
         {canDraft && (
           <Panel title={t('job.workDone')}>
             <SuggestionRequest
+              guardsEdits
               label={t('assistant.draft')}
               targetHint={t('assistant.draftTarget')}
               requestSuggestion={() =>
@@ -52,6 +53,7 @@ const AssistantScreen: FC<JobScreenProps> = ({overview: {job}}) => {
               error={error?.issues[0]?.message}
             />
             <SuggestionRequest
+              guardsEdits
               label={t('assistant.ask')}
               targetHint={t('assistant.answerTarget')}
               disabled={question === ''}

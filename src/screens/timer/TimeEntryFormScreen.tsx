@@ -1,7 +1,8 @@
 import {useState, type FC} from 'react';
 import {useController} from 'react-hook-form';
 import {z} from 'zod';
-import {Notice, Panel, ThemedText} from '../../components/ui';
+import {Pause} from '../../components/icons';
+import {Button, Notice, Panel, ThemedText} from '../../components/ui';
 import {describeError} from '../../data/describeError';
 import {deleteTimeEntry, resolveEditedTimestamp, saveTimeEntry} from '../../data/timer/entries';
 import {useRuntime} from '../../hooks/runtime';
@@ -88,7 +89,13 @@ const TimeEntryFormScreen: FC<JobScreenProps<'TimeEntryForm'>> = ({overview, par
       </Panel>
       {errorText !== undefined && <Notice tone="red" text={errorText} />}
       {end.value === null ? (
-        <Notice text={t('time.stillRunning')} />
+        <Notice text={t('time.stillRunning')}>
+          <Button
+            icon={Pause}
+            label={t('time.pause')}
+            onPress={() => end.onChange(truncateToMinute(repository.now()))}
+          />
+        </Notice>
       ) : (
         <Panel>
           <DateTimeInput

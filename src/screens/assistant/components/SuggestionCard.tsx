@@ -1,23 +1,33 @@
 import {useState, type FC} from 'react';
 import {Button, Flex, Input, ThemedText, useAnnouncement} from '../../../components/ui';
 import {requiredText} from '../../../data/inputFields';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {useLocale} from '../../../hooks/useLocale';
 
 interface Props {
   initialText: string;
   /** Tells the user where Apply writes. */
   targetHint: string;
+  /** Asks before an edit is lost. Off inside a form, which has its own guard. */
+  guardsEdits?: boolean;
   onApply(text: string): void;
   onDiscard(): void;
 }
 
-const SuggestionCard: FC<Props> = ({initialText, targetHint, onApply, onDiscard}) => {
+const SuggestionCard: FC<Props> = ({
+  initialText,
+  targetHint,
+  guardsEdits = false,
+  onApply,
+  onDiscard,
+}) => {
   const locale = useLocale();
   const {t} = locale;
   const [text, setText] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
   const parsed = requiredText(locale, 'prose').safeParse(text);
   useAnnouncement(initialText);
+  useLeaveGuard(guardsEdits && text !== initialText);
 
   return (
     <>

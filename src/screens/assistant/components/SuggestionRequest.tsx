@@ -10,6 +10,7 @@ interface Props {
   label: string;
   targetHint: string;
   disabled?: boolean;
+  guardsEdits?: boolean;
   requestSuggestion(): Promise<string>;
   onApply(text: string): Promise<void> | void;
 }
@@ -19,6 +20,7 @@ const SuggestionRequest: FC<Props> = ({
   label,
   targetHint,
   disabled,
+  guardsEdits,
   requestSuggestion,
   onApply,
 }) => {
@@ -53,6 +55,7 @@ const SuggestionRequest: FC<Props> = ({
         <SuggestionCard
           initialText={suggestion}
           targetHint={targetHint}
+          guardsEdits={guardsEdits}
           onApply={text => run(() => handleApply(text))}
           onDiscard={() => setSuggestion(null)}
         />
