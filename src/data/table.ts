@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import type {SqlRow, SqlValue} from '../services';
+import {splitIntoChunks} from '../utils/collections';
 import {placeholders, type Sql} from './database';
 import {DomainError} from './domainError';
 
@@ -15,10 +16,17 @@ export interface Table<T> {
   /** Throws `DomainError('gone')` if no row has this `id`. */
   requireRow(sql: Sql, id: string): Promise<void>;
   insert(sql: Sql, record: T): Promise<void>;
+  /** Like the other `Many` methods, it uses as few statements as the parameter limit allows. */
+  insertMany(sql: Sql, records: readonly T[]): Promise<void>;
   /** Skips undefined `fields`, and does nothing if no row has this `id`. */
   update(sql: Sql, id: string, fields: Partial<T>): Promise<void>;
+  updateMany(sql: Sql, ids: readonly string[], fields: Partial<T>): Promise<void>;
   remove(sql: Sql, id: string): Promise<void>;
+  removeMany(sql: Sql, ids: readonly string[]): Promise<void>;
 }
+
+/** The limit for one statement in the SQLite versions that Android ships. */
+const MAX_PARAMETER_COUNT = 999;
 
 const toColumn = (value: unknown): SqlValue => {
   if (typeof value === 'boolean') {
@@ -43,13 +51,15 @@ export const rowReader = <S extends z.ZodObject>(schema: S): ((row: SqlRow) => z
 };
 
 export const defineTable = <S extends z.ZodObject>(name: string, schema: S): Table<z.output<S>> => {
-  const read = rowReader(schema);
+  const readRow = rowReader(schema);
+  const columns = Object.keys(schema.shape);
+  const rowsPerInsert = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   // Writes pass the schema too, so that nothing is stored that could not be read back.
   const changeSchema = schema.partial();
 
   const table: Table<z.output<S>> = {
     select: async (sql, clause, params) =>
-      (await sql.execute(`SELECT * FROM ${name} ${clause}`, params)).map(read),
+      (await sql.execute(`SELECT * FROM ${name} ${clause}`, params)).map(readRow),
     ofJob: (sql, jobId) => table.select(sql, 'WHERE jobId = ? ORDER BY rowid', [jobId]),
     find: async (sql, id) => (await table.select(sql, 'WHERE id = ?', [id]))[0] ?? null,
     get: async (sql, id) => {
@@ -62,29 +72,39 @@ export const defineTable = <S extends z.ZodObject>(name: string, schema: S): Tab
     requireRow: async (sql, id) => {
       await table.get(sql, id);
     },
-    insert: async (sql, record) => {
-      const row = schema.parse(record);
-      const columns = Object.keys(row);
-      await sql.execute(
-        `INSERT INTO ${name} (${columns.join(', ')}) VALUES (${placeholders(columns)})`,
-        Object.values(row).map(toColumn),
-      );
+    insert: (sql, record) => table.insertMany(sql, [record]),
+    insertMany: async (sql, records) => {
+      for (const batch of splitIntoChunks(records, rowsPerInsert)) {
+        const rows = batch.map(record => schema.parse(record));
+        const values = placeholders(rows, `(${placeholders(columns)})`);
+        await sql.execute(
+          `INSERT INTO ${name} (${columns.join(', ')}) VALUES ${values}`,
+          rows.flatMap(row => columns.map(column => toColumn(row[column]))),
+        );
+      }
     },
-    update: async (sql, id, fields) => {
+    update: (sql, id, fields) => table.updateMany(sql, [id], fields),
+    updateMany: async (sql, ids, fields) => {
       const changes = Object.entries(changeSchema.parse(fields)).filter(
         ([, value]) => value !== undefined,
       );
       if (changes.length === 0) {
         return;
       }
-      const assignments = changes.map(([column]) => `${column} = ?`);
-      await sql.execute(`UPDATE ${name} SET ${assignments.join(', ')} WHERE id = ?`, [
-        ...changes.map(([, value]) => toColumn(value)),
-        id,
-      ]);
+      const assignments = changes.map(([column]) => `${column} = ?`).join(', ');
+      const values = changes.map(([, value]) => toColumn(value));
+      for (const batch of splitIntoChunks(ids, MAX_PARAMETER_COUNT - values.length)) {
+        await sql.execute(
+          `UPDATE ${name} SET ${assignments} WHERE id IN (${placeholders(batch)})`,
+          [...values, ...batch],
+        );
+      }
     },
-    remove: async (sql, id) => {
-      await sql.execute(`DELETE FROM ${name} WHERE id = ?`, [id]);
+    remove: (sql, id) => table.removeMany(sql, [id]),
+    removeMany: async (sql, ids) => {
+      for (const batch of splitIntoChunks(ids, MAX_PARAMETER_COUNT)) {
+        await sql.execute(`DELETE FROM ${name} WHERE id IN (${placeholders(batch)})`, batch);
+      }
     },
   };
   return table;

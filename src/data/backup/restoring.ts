@@ -9,7 +9,6 @@ import {removeOutgoingFiles} from '../outgoing';
 import {finishCopies} from '../photos/copies';
 import {putLogo} from '../settings/logo';
 import {leavePendingSettings} from '../settings/pending';
-import type {Table} from '../table';
 import * as tables from '../tables';
 import type {Repository} from '../repository';
 import {extensionOf, generateFilePath} from '../writePath';
@@ -26,28 +25,24 @@ const NO_COPIES: Partial<Photo> = {
 
 /** Sets `beforePhotoId` in a second pass, because it can refer to a later item of `photos`. */
 const insertPhotos = async (sql: Sql, photos: readonly Photo[]): Promise<void> => {
-  for (const photo of photos) {
-    await tables.photoTable.insert(sql, {...photo, beforePhotoId: null});
-  }
+  await tables.photoTable.insertMany(
+    sql,
+    photos.map(photo => ({...photo, beforePhotoId: null})),
+  );
   for (const {id, beforePhotoId} of photos.filter(photo => photo.beforePhotoId !== null)) {
     await tables.photoTable.update(sql, id, {beforePhotoId});
   }
 };
 
 const insertRecords = async (sql: Sql, records: JobRecords): Promise<void> => {
-  const insertAll = async <T>(table: Table<T>, rows: readonly T[]): Promise<void> => {
-    for (const row of rows) {
-      await table.insert(sql, row);
-    }
-  };
   await insertJob(sql, records.job);
-  await insertAll(tables.timeEntryTable, records.timeEntries);
+  await tables.timeEntryTable.insertMany(sql, records.timeEntries);
   await insertPhotos(sql, records.photos);
-  await insertAll(tables.defectTable, records.defects);
-  await insertAll(tables.readingTable, records.readings);
-  await insertAll(tables.materialTable, records.materials);
-  await insertAll(tables.signatureTable, records.signatures);
-  await insertAll(tables.reportTable, records.reports);
+  await tables.defectTable.insertMany(sql, records.defects);
+  await tables.readingTable.insertMany(sql, records.readings);
+  await tables.materialTable.insertMany(sql, records.materials);
+  await tables.signatureTable.insertMany(sql, records.signatures);
+  await tables.reportTable.insertMany(sql, records.reports);
   for (const defect of records.defects) {
     await linkDefectPhotos(sql, defect.id, defect.photoIds);
   }

@@ -1,8 +1,9 @@
 import type {Photo} from '../../types/photo';
-import type {Sql} from '../database';
+import {splitIntoChunks} from '../../utils/collections';
+import {placeholders, type Sql} from '../database';
 import {photoTable} from '../tables';
 import type {Repository} from '../repository';
-import {takePhotoNumber} from './links';
+import {reservePhotoNumbers} from './links';
 
 export type PhotoEdit = Partial<
   Pick<Photo, 'category' | 'comment' | 'inReport' | 'latitude' | 'longitude'>
@@ -10,41 +11,35 @@ export type PhotoEdit = Partial<
 
 export const NO_POSITION: PhotoEdit = {latitude: null, longitude: null};
 
-const clearLinks = async (sql: Sql, id: string): Promise<void> => {
-  await sql.execute('DELETE FROM defectPhotos WHERE photoId = ?', [id]);
-  await sql.execute('UPDATE readings SET photoId = NULL WHERE photoId = ?', [id]);
-  await sql.execute('UPDATE photos SET beforePhotoId = NULL WHERE id = ? OR beforePhotoId = ?', [
-    id,
-    id,
-  ]);
-};
+// A statement of `clearLinks` takes up to two of its 999 parameters for each photo.
+const BATCH_SIZE = 400;
 
-const forEachPhoto = (
-  repository: Repository,
-  jobId: string,
-  ids: readonly string[],
-  change: (sql: Sql, id: string) => Promise<unknown>,
-): Promise<void> =>
-  repository.commit([jobId], async sql => {
-    for (const id of ids) {
-      await change(sql, id);
-    }
-  });
+const clearLinks = async (sql: Sql, ids: readonly string[]): Promise<void> => {
+  for (const batch of splitIntoChunks(ids, BATCH_SIZE)) {
+    const idList = placeholders(batch);
+    await sql.execute(`DELETE FROM defectPhotos WHERE photoId IN (${idList})`, batch);
+    await sql.execute(`UPDATE readings SET photoId = NULL WHERE photoId IN (${idList})`, batch);
+    await sql.execute(
+      `UPDATE photos SET beforePhotoId = NULL
+       WHERE id IN (${idList}) OR beforePhotoId IN (${idList})`,
+      [...batch, ...batch],
+    );
+  }
+};
 
 export const editPhotos = (
   repository: Repository,
   jobId: string,
   ids: readonly string[],
   edit: PhotoEdit,
-): Promise<void> =>
-  forEachPhoto(repository, jobId, ids, (sql, id) => photoTable.update(sql, id, edit));
+): Promise<void> => repository.commit([jobId], sql => photoTable.updateMany(sql, ids, edit));
 
 /** Linked defects and readings stay, unlinked. */
 export const deletePhotos = (
   repository: Repository,
   jobId: string,
   ids: readonly string[],
-): Promise<void> => forEachPhoto(repository, jobId, ids, photoTable.remove);
+): Promise<void> => repository.commit([jobId], sql => photoTable.removeMany(sql, ids));
 
 /**
  * Gives the photos the next numbers of `targetJobId` in their existing order, and clears their
@@ -62,9 +57,9 @@ export const movePhotos = (
       sourceJobId,
     ]);
     const orderedIds = rows.map(row => String(row.id)).filter(id => selectedIds.has(id));
-    for (const id of orderedIds) {
-      await clearLinks(sql, id);
-      const number = await takePhotoNumber(sql, targetJobId);
-      await photoTable.update(sql, id, {jobId: targetJobId, number});
+    await clearLinks(sql, orderedIds);
+    const firstNumber = await reservePhotoNumbers(sql, targetJobId, orderedIds.length);
+    for (const [index, id] of orderedIds.entries()) {
+      await photoTable.update(sql, id, {jobId: targetJobId, number: firstNumber + index});
     }
   });

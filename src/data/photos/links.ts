@@ -15,8 +15,13 @@ export const stillInJob = async (
   return kept;
 };
 
-export const takePhotoNumber = async (sql: Sql, jobId: string): Promise<number> => {
-  const lastPhotoNumber = (await jobTable.get(sql, jobId)).lastPhotoNumber + 1;
-  await jobTable.update(sql, jobId, {lastPhotoNumber});
-  return lastPhotoNumber;
+/** Returns the first of `photoCount` consecutive numbers that the job has never used. */
+export const reservePhotoNumbers = async (
+  sql: Sql,
+  jobId: string,
+  photoCount: number,
+): Promise<number> => {
+  const {lastPhotoNumber} = await jobTable.get(sql, jobId);
+  await jobTable.update(sql, jobId, {lastPhotoNumber: lastPhotoNumber + photoCount});
+  return lastPhotoNumber + 1;
 };

@@ -6,7 +6,7 @@ import {photoTable} from '../tables';
 import type {Repository} from '../repository';
 import {generateFilePath} from '../writePath';
 import {inspectImage} from './inspect';
-import {stillInJob, takePhotoNumber} from './links';
+import {reservePhotoNumbers, stillInJob} from './links';
 
 export interface NewPhotoInput
   extends Pick<Photo, 'jobId' | 'category' | 'source'>,
@@ -47,7 +47,7 @@ export const storeOriginal = async (
         const photo: Photo = {
           ...input,
           id: uuid(),
-          number: await takePhotoNumber(sql, input.jobId),
+          number: await reservePhotoNumbers(sql, input.jobId, 1),
           comment: input.comment ?? null,
           beforePhotoId,
           latitude: position?.latitude ?? null,
