@@ -1,6 +1,6 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import type {ChangeScope} from './changeNotifier';
 import type {Repository} from './repository';
-import type {ChangeScope} from './writePath';
 
 /**
  * A thin cache over the data layer's read functions; SQLite stays the truth.
@@ -9,7 +9,7 @@ import type {ChangeScope} from './writePath';
 export const cache = createApi({
   reducerPath: 'cache',
   baseQuery: fakeBaseQuery<string>(),
-  tagTypes: ['lists', 'job'],
+  tagTypes: ['lists', 'job', 'query'],
   // A screen that opens never starts from an old copy.
   keepUnusedDataFor: 0,
   // The default waits for every pending query, so one slow query would keep all screens stale.
@@ -17,12 +17,25 @@ export const cache = createApi({
   endpoints: () => ({}),
 });
 
-export const invalidate = (scope: ChangeScope): ReturnType<typeof cache.util.invalidateTags> =>
-  cache.util.invalidateTags(
+type InvalidationAction = ReturnType<typeof cache.util.invalidateTags>;
+
+export const PHOTO_SUMMARY_QUERY = 'photoSummary';
+export const PHOTO_QUERY = 'photo';
+
+/** Reloads the query called `name`, for all of its arguments. */
+export const invalidateQuery = (name: string): InvalidationAction =>
+  cache.util.invalidateTags([{type: 'query', id: name}]);
+
+export const invalidateScope = (scope: ChangeScope): InvalidationAction => {
+  if (scope === 'verificationTimes') {
+    return invalidateQuery(PHOTO_QUERY);
+  }
+  return cache.util.invalidateTags(
     scope === 'everything'
       ? ['lists', 'job']
       : ['lists', ...scope.map(id => ({type: 'job' as const, id}))],
   );
+};
 
 export interface QueryState<T> {
   /** While a new argument loads, this is still the result for the one before. */
@@ -31,11 +44,11 @@ export interface QueryState<T> {
   retry(): void;
 }
 
-/** Makes the hook for a read. With `jobOf`, it reloads only when that job changes. */
+/** Creates the hook for `read`. With `getJobId`, it reloads only when that job changes. */
 export const createQueryHook = <Arg, Result>(
   name: string,
   read: (repository: Repository, arg: Arg) => Promise<Result>,
-  jobOf?: (arg: Arg) => string,
+  getJobId?: (arg: Arg) => string,
 ): ((arg: Arg) => QueryState<Result>) => {
   const {endpoints} = cache.injectEndpoints({
     overrideExisting: true,
@@ -47,8 +60,10 @@ export const createQueryHook = <Arg, Result>(
             data => ({data}),
             error => ({error: String(error)}),
           ),
-        providesTags: (_result, _error, {arg}) =>
-          jobOf ? [{type: 'job', id: jobOf(arg as Arg)}] : ['lists'],
+        providesTags: (_result, _error, {arg}) => [
+          {type: 'query', id: name},
+          getJobId ? {type: 'job', id: getJobId(arg as Arg)} : 'lists',
+        ],
       }),
     }),
   });

@@ -12,6 +12,8 @@ export interface Repository extends WritePath {
   db: Database;
   /** Whatever decodes a picture waits here, so that only one is in memory. */
   imageQueue: Queue;
+  /** The shutter waits for the tasks in this queue, so background work yields to them. */
+  captureQueue: Queue;
   now(): Timestamp;
   /** The absolute path of a stored file. */
   resolvePath(path: string): string;
@@ -43,6 +45,7 @@ export const openRepository = async (services: DataServices): Promise<Repository
     services,
     db,
     imageQueue: createQueue(),
+    captureQueue: createQueue(),
     resolvePath,
     now: () => {
       const time = system.now();

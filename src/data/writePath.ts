@@ -3,6 +3,7 @@ import type {FileService} from '../services';
 import type {FileDirectory} from '../types/fields';
 import {splitIntoChunks} from '../utils/collections';
 import {createQueue, type Queue} from '../utils/queue';
+import {createChangeNotifier, type ChangeScope, type ChangeSource} from './changeNotifier';
 import {placeholders, type Database, type Sql} from './database';
 
 /** A finished temporary file, and the place in the data folder that it is to take. */
@@ -11,10 +12,7 @@ export interface NewFile {
   path: string;
 }
 
-/** The jobs that a change touches. Every change also counts as one to the lists. */
-export type ChangeScope = readonly string[] | 'everything';
-
-export interface WritePath {
+export interface WritePath extends ChangeSource {
   /**
    * Changes records and files atomically: a kill at any point leaves the old or the new state.
    * A function as `scope` receives the result of `change`. The sources of `newFiles` are moved
@@ -29,7 +27,6 @@ export interface WritePath {
   runExclusive: Queue;
   /** Removes the files that are listed for it. Boot calls this to finish what a kill interrupted. */
   purge(): Promise<void>;
-  onChange(listener: (scope: ChangeScope) => void): void;
 }
 
 const BATCH = 400;
@@ -58,7 +55,7 @@ const unlistDiscards = async (sql: Sql, paths: readonly string[]): Promise<void>
 
 export const createWritePath = (db: Database, files: FileService): WritePath => {
   const enqueue = createQueue();
-  const listeners: ((scope: ChangeScope) => void)[] = [];
+  const {notifyChange, onChange, deferChanges} = createChangeNotifier();
 
   const tryRemoveFile = (path: string): Promise<boolean> =>
     files.remove(path).then(
@@ -107,14 +104,12 @@ export const createWritePath = (db: Database, files: FileService): WritePath => 
   return {
     commit: async (scope, change, newFiles = []) => {
       const result = await enqueue(() => applyChange(change, newFiles));
-      const changedScope = typeof scope === 'function' ? scope(result) : scope;
-      listeners.forEach(listener => listener(changedScope));
+      notifyChange(typeof scope === 'function' ? scope(result) : scope);
       return result;
     },
     runExclusive: enqueue,
     purge: () => enqueue(purgeFiles),
-    onChange: listener => {
-      listeners.push(listener);
-    },
+    onChange,
+    deferChanges,
   };
 };

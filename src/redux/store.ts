@@ -1,6 +1,6 @@
 import {configureStore, type Reducer, type Store} from '@reduxjs/toolkit';
 import {FLUSH, KEY_PREFIX, PERSIST, persistReducer, persistStore, REGISTER} from 'redux-persist';
-import {cache, invalidate} from '../data/cache';
+import {cache, invalidateScope} from '../data/cache';
 import {applyPendingSettings} from '../data/settings/pending';
 import type {Repository} from '../data/repository';
 import {pickLanguage} from '../i18n/languages';
@@ -106,7 +106,7 @@ export const openStore = async (
   const persistor = await new Promise<ReturnType<typeof persistStore>>(resolve => {
     const started = persistStore(store, null, () => resolve(started));
   });
-  repository.onChange(scope => store.dispatch(invalidate(scope)));
+  repository.onChange(scope => store.dispatch(invalidateScope(scope)));
 
   const enqueue = createQueue();
   const saveSettings = (change: Partial<Settings>): Promise<void> =>

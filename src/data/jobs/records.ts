@@ -13,16 +13,20 @@ import {
 } from '../tables';
 import type {Repository} from '../repository';
 
-/** A job as its screen shows it: with only the newest photos, however many it has. */
-export interface JobOverview extends Omit<JobRecords, 'photos'> {
+/** The part of a job that a capture changes. It has only the newest photos. */
+interface PhotoSummary extends Pick<JobRecords, 'job'> {
   photoCount: number;
   latestPhotos: PhotoTile[];
 }
 
-const LATEST_PHOTOS = 6;
+type NonPhotoRecords = Omit<JobRecords, 'job' | 'photos'>;
 
-const readAllButPhotos = async (sql: Sql, jobId: string): Promise<Omit<JobRecords, 'photos'>> => ({
-  job: await jobTable.get(sql, jobId),
+/** A job as its screens show it. Its size does not depend on the number of photos. */
+export type JobOverview = PhotoSummary & NonPhotoRecords;
+
+const LATEST_PHOTO_COUNT = 6;
+
+const selectNonPhotoRecords = async (sql: Sql, jobId: string): Promise<NonPhotoRecords> => ({
   timeEntries: await timeEntryTable.ofJob(sql, jobId),
   defects: await readDefects(sql, jobId),
   readings: await readingTable.ofJob(sql, jobId),
@@ -31,16 +35,22 @@ const readAllButPhotos = async (sql: Sql, jobId: string): Promise<Omit<JobRecord
   reports: await reportTable.ofJob(sql, jobId),
 });
 
-/** Straight from SQLite: what signing, reports and backups work from. */
+/** Reads SQLite and not the cache, as signing, reports and backups require. */
 export const readJobRecords = (repository: Repository, jobId: string): Promise<JobRecords> =>
   repository.db.snapshot(async sql => ({
-    ...(await readAllButPhotos(sql, jobId)),
+    job: await jobTable.get(sql, jobId),
+    ...(await selectNonPhotoRecords(sql, jobId)),
     photos: await photoTable.select(sql, 'WHERE jobId = ? ORDER BY number', [jobId]),
   }));
 
-export const readJobOverview = (repository: Repository, jobId: string): Promise<JobOverview> =>
+export const readNonPhotoRecords = (
+  repository: Repository,
+  jobId: string,
+): Promise<NonPhotoRecords> => repository.db.snapshot(sql => selectNonPhotoRecords(sql, jobId));
+
+export const readPhotoSummary = (repository: Repository, jobId: string): Promise<PhotoSummary> =>
   repository.db.snapshot(async sql => ({
-    ...(await readAllButPhotos(sql, jobId)),
+    job: await jobTable.get(sql, jobId),
     photoCount: await countRows(sql, 'photos WHERE jobId = ?', [jobId]),
-    latestPhotos: await selectTiles(sql, jobId, LATEST_PHOTOS),
+    latestPhotos: await selectTiles(sql, jobId, LATEST_PHOTO_COUNT),
   }));

@@ -128,6 +128,9 @@ export const blamePicture = (error: unknown): never => {
   throw isDiskFull(error) ? error : new DomainError('undecodable');
 };
 
+const waitForCaptures = (repository: Repository): Promise<void> =>
+  repository.captureQueue(async () => undefined);
+
 const createCopiesFromOriginal = async (repository: Repository, photo: Photo): Promise<void> => {
   const scaled = await repository.services.images
     .scale(repository.resolvePath(photo.originalPath), BASE_COPY)
@@ -141,6 +144,7 @@ const createCopiesFromOriginal = async (repository: Repository, photo: Photo): P
   // A HEIC container can specify a rotation that only the decoder reads.
   const isRotated = (scaled.width - scaled.height) * (photo.width - photo.height) < 0;
 
+  await waitForCaptures(repository);
   await commitCopies(repository, photo, {
     fields: {
       ...fields,

@@ -1,4 +1,4 @@
-import {createQueryHook, sameJob} from '../cache';
+import {createQueryHook, PHOTO_QUERY, sameJob} from '../cache';
 import {photoTable} from '../tables';
 import {selectTiles} from './tiles';
 
@@ -9,7 +9,7 @@ export const usePhotoTiles = createQueryHook(
 );
 
 export const usePhoto = createQueryHook(
-  'photo',
+  PHOTO_QUERY,
   (repository, {photoId}: {jobId: string; photoId: string}) =>
     photoTable.get(repository.db, photoId),
   ({jobId}) => jobId,

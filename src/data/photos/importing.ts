@@ -36,21 +36,23 @@ export const importPhoto = async (
   return photoTable.get(repository.db, photo.id);
 };
 
-/** One file at a time. A failure stops no other file, and cancelling keeps what is in. */
+/** Imports one file at a time. A failure affects no other file, and cancelling keeps those imported. */
 export const importPhotos = async (
   repository: Repository,
-  picked: readonly PickedFile[],
+  pickedFiles: readonly PickedFile[],
   target: ImportTarget,
   monitor: ProgressMonitor = NO_OP_MONITOR,
 ): Promise<ImportResult> => {
-  // On a full disk Android's picker hands over cut files, and a cut JPEG can still decode.
+  // On a full disk Android's picker returns truncated files, and a truncated JPEG can still decode.
   await requireSpace(repository, 0);
-  const outcome: ImportResult = {importedIds: [], skipped: []};
-  await forEachWithProgress(picked, monitor, ({path, name}) =>
+  const result: ImportResult = {importedIds: [], skipped: []};
+  // Each photo commits twice, and each commit would reload all photos of the job.
+  const endDeferral = repository.deferChanges();
+  await forEachWithProgress(pickedFiles, monitor, ({path, name}) =>
     importPhoto(repository, path, target).then(
-      photo => outcome.importedIds.push(photo.id),
-      error => outcome.skipped.push({name, error}),
+      photo => result.importedIds.push(photo.id),
+      error => result.skipped.push({name, error}),
     ),
-  );
-  return outcome;
+  ).finally(endDeferral);
+  return result;
 };

@@ -1,4 +1,5 @@
-import type {FC} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {memo, useState, type FC} from 'react';
 import type {QueryState} from '../../data/cache';
 import {useJobOverview} from '../../data/jobs/hooks';
 import type {JobOverview} from '../../data/jobs/records';
@@ -27,18 +28,31 @@ export const LoadingScreen: FC<{query: Omit<QueryState<unknown>, 'data'>}> = ({q
   </DetailShell>
 );
 
-/** Makes a route of a screen that needs its job loaded. */
+/** Returns `value` while the screen is focused, and otherwise its last value when focused. */
+const useValueWhileFocused = <T,>(value: T | undefined): T | undefined => {
+  const isFocused = useIsFocused();
+  const [heldValue, setHeldValue] = useState(value);
+  if (value !== heldValue && (isFocused || heldValue === undefined)) {
+    setHeldValue(value);
+  }
+  return heldValue;
+};
+
+/** Creates a route that loads the job for `Content`. A change does not re-render a covered screen. */
 export const withJob = <Name extends keyof JobRoutes>(
   Content: FC<JobScreenProps<Name>>,
-): RouteScreen<Name> =>
-  function JobScreen({route: {params}}) {
+): RouteScreen<Name> => {
+  const MemoizedContent = memo(Content);
+  return function JobScreen({route: {params}}) {
     const query = useJobOverview(params.jobId);
-    return query.data ? (
-      <Content overview={query.data} params={params} />
+    const overview = useValueWhileFocused(query.data);
+    return overview ? (
+      <MemoizedContent overview={overview} params={params} />
     ) : (
       <LoadingScreen query={query} />
     );
   };
+};
 
 /** The same for a screen about one photo. */
 export const withPhoto = (Content: FC<PhotoScreenProps>): RouteScreen<'PhotoDetail'> =>

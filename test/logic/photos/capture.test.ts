@@ -1,3 +1,4 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import sharp from 'sharp';
 import {makeCopies} from '../../../src/data/photos/copies';
 import {deletePhotos, movePhotos} from '../../../src/data/photos/edits';
@@ -156,4 +157,16 @@ describe('capture position', () => {
     };
     expect(await getCapturePosition(services, {addedAt: START_TIME})).toEqual(expected);
   });
+});
+
+test('a capture that starts during scaling is committed before the copies', async () => {
+  const photo = await capturePhoto(device, job);
+  const otherJob = await addJob(device);
+  const listener = jest.fn();
+  repository.onChange(listener);
+  runBeforeNextCall(device.services.images, 'scale', () => {
+    repository.captureQueue(() => delay(200).then(() => capturePhoto(device, otherJob)));
+  });
+  await makeCopies(repository, photo.id);
+  expect(listener.mock.calls).toEqual([[[otherJob.id]], [[job.id]]]);
 });

@@ -1,5 +1,5 @@
 import {saveDefect} from '../../../src/data/defects/writes';
-import {readJobOverview} from '../../../src/data/jobs/records';
+import {readPhotoSummary} from '../../../src/data/jobs/records';
 import {deletePhotos, editPhotos, movePhotos} from '../../../src/data/photos/edits';
 import {selectTiles} from '../../../src/data/photos/tiles';
 import {saveReading} from '../../../src/data/readings/writes';
@@ -115,7 +115,7 @@ test('tiles are listed newest first with their comment flag', async () => {
 
 test('the job overview counts all photos and loads the newest six', async () => {
   await Promise.all(Array.from({length: 5}, () => capturePhoto(device, job)));
-  const {photoCount, latestPhotos} = await readJobOverview(repository, job.id);
+  const {photoCount, latestPhotos} = await readPhotoSummary(repository, job.id);
   expect(photoCount).toBe(7);
   expect(latestPhotos.map(photo => photo.number)).toEqual([7, 6, 5, 4, 3, 2]);
 });

@@ -193,3 +193,10 @@ describe('position', () => {
     },
   );
 });
+
+test('an import of several photos reloads the job once', async () => {
+  const listener = jest.fn();
+  repository.onChange(listener);
+  await importPhotos(repository, await pickJpegs(3), target);
+  expect(listener.mock.calls).toEqual([[[job.id]]]);
+});

@@ -53,3 +53,18 @@ test('a check that overlaps a restore does not mark the restored photo as missin
   await verifyPhotos(repository, job.id, [photo]);
   expect((await readPhoto(device, photo)).integrity).toBe('intact');
 });
+
+test('an unchanged result does not reload the job', async () => {
+  const listener = jest.fn();
+  repository.onChange(listener);
+  await verifyPhotos(repository, job.id, [photo]);
+  expect(listener.mock.calls).toEqual([['verificationTimes']]);
+});
+
+test('a changed result reloads the job', async () => {
+  const listener = jest.fn();
+  repository.onChange(listener);
+  rmSync(repository.resolvePath(photo.originalPath));
+  await verifyPhotos(repository, job.id, [photo]);
+  expect(listener.mock.calls).toEqual([[[job.id]]]);
+});
