@@ -1,5 +1,5 @@
 import {Canvas, FilterMode, Group, Image, MipmapMode, Picture} from '@shopify/react-native-skia';
-import {useEffect, useImperativeHandle, type FC, type Ref} from 'react';
+import {useEffect, useImperativeHandle, useMemo, type FC, type Ref} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture, type GestureTouchEvent} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
@@ -8,7 +8,7 @@ import type {Shape} from '../types/markup';
 import type {PixelSize} from '../types/photo';
 import {simplifyStroke} from './geometry';
 import {recordLiveLayer} from './liveLayer';
-import type {DrawingBackground} from './render';
+import {renderShapes, type DrawingBackground} from './render';
 import {
   abandon,
   trackPointers,
@@ -18,7 +18,7 @@ import {
   type GestureResult,
   type Scene,
 } from './touch';
-import {useShapeImage} from './useShapeImage';
+import {useDisposal} from './useDisposal';
 import {getNextZoom, getPlacement, createFullViewport} from './viewport';
 
 export interface DrawingCanvasHandle {
@@ -67,7 +67,15 @@ const DrawingCanvas: FC<Props> = ({
     lastTouch: null,
   });
 
-  const shapeImage = useShapeImage(background, shapes, selected);
+  const still = useMemo(
+    () =>
+      renderShapes(
+        background,
+        shapes.filter(shape => shape !== selected),
+      ),
+    [background, shapes, selected],
+  );
+  useDisposal(still);
 
   useEffect(() => {
     live.modify(state => {
@@ -159,7 +167,7 @@ const DrawingCanvas: FC<Props> = ({
         <Canvas style={canvasSize}>
           <Group transform={transform}>
             <Image
-              image={shapeImage}
+              image={still}
               width={context.width}
               height={context.height}
               fit="fill"

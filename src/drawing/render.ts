@@ -60,35 +60,6 @@ export const renderShapes = (
   }
 };
 
-export interface Rendering {
-  background: DrawingBackground;
-  shapes: readonly Shape[];
-  image: SkImage;
-}
-
-/**
- * Like `renderShapes`, but if `shapes` starts with those of `previous`, paints only the rest onto a
- * copy of its image. Returns `previous` if nothing has changed.
- */
-export const updateRendering = (
-  previous: Rendering | null,
-  background: DrawingBackground,
-  shapes: readonly Shape[],
-): Rendering => {
-  const isReusable =
-    previous?.background === background &&
-    previous.shapes.every((shape, index) => shape === shapes[index]);
-  if (!isReusable) {
-    return {background, shapes, image: renderShapes(background, shapes)};
-  }
-  const addedShapes = shapes.slice(previous.shapes.length);
-  if (addedShapes.length === 0) {
-    return previous;
-  }
-  const image = renderShapes({...background, image: previous.image}, addedShapes);
-  return {background, shapes, image};
-};
-
 /** As base64. */
 export const encodeDrawing = (
   background: DrawingBackground,
