@@ -1,5 +1,8 @@
+import {once} from 'node:events';
 import {writeFile} from 'node:fs/promises';
-import type {Browser} from 'playwright-core';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import type {Browser, Page} from 'playwright-core';
 import type {PdfService} from '../../src/services/index.ts';
 import {createQueue} from '../../src/utils/queue.ts';
 import {launchChromium} from './chromium.ts';
@@ -8,6 +11,13 @@ import {wrapErrors} from './errors.ts';
 
 const MARGIN = {top: '15mm', right: '15mm', bottom: '15mm', left: '15mm'};
 const LOAD_TIMEOUT_MS = 180_000;
+const HOST = '127.0.0.1';
+const ANY_FREE_PORT = 0;
+const HTML_HEADERS = {
+  'Content-Type': 'text/html; charset=utf-8',
+  // Blocks every request of the page, as on a phone without a connection.
+  'Content-Security-Policy': "default-src data: 'unsafe-inline'",
+};
 
 export interface ClosablePdfService extends PdfService {
   close(): Promise<void>;
@@ -17,10 +27,25 @@ export interface ClosablePdfService extends PdfService {
 const countPages = (pdf: Buffer): number =>
   pdf.toString('latin1').match(/^<<\/Type \/Page$/gm)?.length ?? 0;
 
-const renderPdf = async (browser: Browser, html: string): Promise<Buffer> => {
-  const page = await browser.newPage({offline: true});
+/** Serves `html` over loopback, because `page.setContent` is slow and fails for very long input. */
+const loadHtml = async (page: Page, html: string): Promise<void> => {
+  const server = createServer((_request, response) =>
+    response.writeHead(200, HTML_HEADERS).end(html),
+  );
+  await once(server.listen(ANY_FREE_PORT, HOST), 'listening');
   try {
-    await page.setContent(html, {timeout: LOAD_TIMEOUT_MS});
+    const {port} = server.address() as AddressInfo;
+    await page.goto(`http://${HOST}:${port}`, {timeout: LOAD_TIMEOUT_MS});
+  } finally {
+    server.close();
+    server.closeAllConnections();
+  }
+};
+
+const renderPdf = async (browser: Browser, html: string): Promise<Buffer> => {
+  const page = await browser.newPage();
+  try {
+    await loadHtml(page, html);
     await page.evaluate('document.fonts.ready');
     return await page.pdf({format: 'A4', margin: MARGIN, printBackground: true});
   } finally {
