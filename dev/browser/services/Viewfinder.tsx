@@ -12,6 +12,13 @@ import {remote} from '../remote.ts';
 import {deviceState, updateDeviceState} from '../stateStore.ts';
 import {captureFrame, drawFrame, loadScene} from './cameraFrame.ts';
 
+declare global {
+  interface Window {
+    /** A file in the temporary directory that the next capture returns instead of the scene. */
+    nextCapturePath?: string;
+  }
+}
+
 const CAPABILITIES = {hasFlash: true, hasTorch: true, minZoom: 1, maxZoom: 8};
 const SCENES = deviceStateSchema.shape.scene.options;
 const CANVAS_STYLE: CSSProperties = {
@@ -68,6 +75,11 @@ const Viewfinder = ({ref, active, torch, zoom, onStatus, tempDirectory}: Props):
     capture: async flash => {
       if (state !== 'ready' || !scene) {
         throw new ServiceError('failed', `Cannot capture while the camera state is "${state}"`);
+      }
+      const {nextCapturePath} = window;
+      if (nextCapturePath) {
+        window.nextCapturePath = undefined;
+        return nextCapturePath;
       }
       const path = `${tempDirectory}/${crypto.randomUUID()}.jpg`;
       const jpeg = captureFrame(scene, {zoom: allowedZoom, isLit: torch || flash === 'on'});
