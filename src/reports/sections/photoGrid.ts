@@ -83,9 +83,15 @@ const buildCaption = (photo: Photo, {t, format}: Locale): Stack => [
   photo.integrity !== 'intact' && createText(t(`integrity.${photo.integrity}`), 'alert'),
   !photo.reportPath && createText(t('photos.noPicture'), 'note'),
   createText(photo.comment),
-  createText(format.photoTime(photo), 'note'),
   createText(format.position(photo), 'note'),
-  createText(`${t('photos.checksum')} ${photo.sha256.slice(0, CHECKSUM_LENGTH)}`, 'note'),
+  // On one line, so that three rows of landscape photos fit a page.
+  createText(
+    joinPresent([
+      format.photoTime(photo),
+      `${t('photos.checksum')}\u00a0${photo.sha256.slice(0, CHECKSUM_LENGTH)}`,
+    ]),
+    'note',
+  ),
 ];
 
 const buildRowWithSideCaption = ({photo, image}: Frame, locale: Locale): Row => {

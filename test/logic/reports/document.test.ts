@@ -185,9 +185,8 @@ describe('photos', () => {
     expect(listTextsAfter(buildRows('full', createRecords({photos})), 'Photos')).toEqual([
       'Photo 7 · Work',
       'Scorched',
-      'Taken 5 January 2027, 08:00',
       '52.50000, 13.25000',
-      'SHA-256 0123456789ab',
+      'Taken 5 January 2027, 08:00 · SHA-256 0123456789ab',
     ]);
   });
 
