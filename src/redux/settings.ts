@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Brush} from '../drawing/touch';
 import {timestampField} from '../types/fields';
 import {MARKUP_COLORS, LINE_WEIGHTS, TOOLS} from '../types/markup';
+import {REPORT_TYPES, type ReportType} from '../types/report';
 import {portableSettingsSchema, type PortableSettings} from '../types/settings';
 import type {Timestamp} from '../utils/timestamp';
 
@@ -15,6 +16,8 @@ export interface Settings extends PortableSettings {
   photoLocation: boolean;
   /** The markup tool, colour and width that were used last. */
   brush: Brush;
+  /** The report type that was selected last. */
+  reportType: ReportType;
 }
 
 export const DEFAULT_BRUSH: Brush = {tool: 'arrow', color: MARKUP_COLORS[0], weight: 'medium'};
@@ -34,6 +37,7 @@ export const readSettings = (stored: object | undefined, language: string): Sett
       isPro: z.boolean().catch(false),
       purchaseToken: z.string().nullable().catch(null),
       lastBackupAt: timestampField.nullable().catch(null),
+      reportType: z.enum(REPORT_TYPES).catch('full'),
       photoLocation: z.boolean().catch(false),
       brush: z
         .object({tool: z.enum(TOOLS), color: z.enum(MARKUP_COLORS), weight: z.enum(LINE_WEIGHTS)})

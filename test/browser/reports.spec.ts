@@ -9,6 +9,15 @@ test('the preview follows the report type', async ({app}) => {
   await expect(app.getText('There is nothing to list in this report.')).toBeVisible();
 });
 
+test('the report type is remembered', async ({app}) => {
+  await app.launchWithJob();
+  await app.tapButton('Reports');
+  await app.getControl('combobox', 'Report type').selectOption('service');
+  await app.tapButton('Back');
+  await app.tapButton('Reports');
+  await expect(app.getControl('combobox', 'Report type')).toHaveValue('service');
+});
+
 test('a title with a slash is shared under a valid name, with no error', async ({
   app,
   device,

@@ -9,6 +9,7 @@ import {useAction} from '../../hooks/useAction';
 import {useLocale, useReportLocale} from '../../hooks/useLocale';
 import {useLongTask} from '../../hooks/useLongTask';
 import {pickLanguage} from '../../i18n/languages';
+import {settingsChanged} from '../../redux/settings';
 import {REPORT_TYPES, type Report, type ReportType} from '../../types/report';
 import DetailShell from '../shared/DetailShell';
 import {appendCount} from '../shared/labels';
@@ -21,12 +22,12 @@ import SavedReportList from './components/SavedReportList';
 
 const ReportsScreen: FC<JobScreenProps> = ({overview: {job, reports}}) => {
   const {t} = useLocale();
-  const {repository, services} = useRuntime();
+  const {repository, services, store} = useRuntime();
   const {run} = useAction();
   const runLongTask = useLongTask();
   const showToast = useToast();
   const [tab, setTab] = useState<'preview' | 'saved'>('preview');
-  const [type, setType] = useState<ReportType>('full');
+  const type = useSetting('reportType');
   const [createdId, setCreatedId] = useState<string>();
   const defaultLanguage = useSetting('reportLanguage');
   const language = useReportLocale(job).language.code;
@@ -86,7 +87,7 @@ const ReportsScreen: FC<JobScreenProps> = ({overview: {job, reports}}) => {
           label={t('reports.type')}
           options={REPORT_TYPES.map(value => ({value, label: t(`reportTypes.${value}`)}))}
           value={type}
-          onChange={value => setType(value as ReportType)}
+          onChange={value => store.dispatch(settingsChanged({reportType: value as ReportType}))}
         />
         <ReportLanguageField
           value={job.reportLanguage}
