@@ -30,6 +30,13 @@ body {
   outline: none;
 }
 
+/* On a phone a covered screen keeps its layout. With the web navigator's `display: none`, a covered
+   list measures rows of height 0 and mounts all of them. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 900px) {
   body {
     display: flex;

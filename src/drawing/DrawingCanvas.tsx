@@ -10,7 +10,7 @@ import {simplifyStroke} from './geometry';
 import {recordLiveLayer} from './liveLayer';
 import {renderShapes, type DrawingBackground} from './render';
 import {
-  abandon,
+  cancelGesture,
   trackPointers,
   getGestureResult,
   type Brush,
@@ -22,7 +22,7 @@ import {useDisposal} from './useDisposal';
 import {getNextZoom, getPlacement, createFullViewport} from './viewport';
 
 export interface DrawingCanvasHandle {
-  /** Zooms on the spot that was touched last. */
+  /** Zooms around the last touch point. */
   stepZoom(): void;
 }
 
@@ -39,12 +39,12 @@ interface Props {
   /** Whether shapes can be tapped and the picture zoomed. */
   editable?: boolean;
   /** Called when a finger lifts, and never while it moves. */
-  onGestureEnd(outcome: GestureResult): void;
+  onGestureEnd(result: GestureResult): void;
 }
 
 const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.Nearest};
-// Skia takes up a new image a moment after React has; until then a finished shape stays in the live layer.
-const HANDOVER = 60;
+// Skia draws a new image later than React commits it. Until then the live layer keeps the shape.
+const IMAGE_SWAP_DELAY_MS = 60;
 
 const DrawingCanvas: FC<Props> = ({
   ref,
@@ -58,16 +58,16 @@ const DrawingCanvas: FC<Props> = ({
   onGestureEnd,
 }) => {
   const {context} = background;
-  const live = useSharedValue<GestureState>({
+  const gestureState = useSharedValue<GestureState>({
     hold: {kind: 'none'},
     view: createFullViewport(context),
     draft: null,
     selected,
-    settling: [],
+    pendingShapes: [],
     lastTouch: null,
   });
 
-  const still = useMemo(
+  const shapesImage = useMemo(
     () =>
       renderShapes(
         background,
@@ -75,29 +75,29 @@ const DrawingCanvas: FC<Props> = ({
       ),
     [background, shapes, selected],
   );
-  useDisposal(still);
+  useDisposal(shapesImage);
 
   useEffect(() => {
-    live.modify(state => {
+    gestureState.modify(state => {
       'worklet';
       return {...state, selected};
     });
-    const painted = live.get().settling.length;
+    const paintedCount = gestureState.get().pendingShapes.length;
     const timer = setTimeout(
       () =>
-        live.modify(state => {
+        gestureState.modify(state => {
           'worklet';
-          return {...state, settling: state.settling.slice(painted)};
+          return {...state, pendingShapes: state.pendingShapes.slice(paintedCount)};
         }),
-      HANDOVER,
+      IMAGE_SWAP_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [live, selected, shapes]);
+  }, [gestureState, selected, shapes]);
 
   useImperativeHandle(ref, () => ({
     stepZoom: () => {
-      const {view, lastTouch, ...rest} = live.get();
-      live.set({
+      const {view, lastTouch, ...rest} = gestureState.get();
+      gestureState.set({
         ...rest,
         lastTouch,
         view: {zoom: getNextZoom(view.zoom), centre: lastTouch ?? view.centre},
@@ -106,59 +106,62 @@ const DrawingCanvas: FC<Props> = ({
   }));
 
   const scene: Scene = {context, canvasSize, brush, editable};
-  const report = (outcome: GestureResult): void =>
+  const emitResult = (result: GestureResult): void =>
     onGestureEnd(
-      outcome.kind === 'drawn'
-        ? {...outcome, shape: simplifyStroke(context, outcome.shape)}
-        : outcome,
+      result.kind === 'drawn' ? {...result, shape: simplifyStroke(context, result.shape)} : result,
     );
-  const follow = ({allTouches}: GestureTouchEvent): void => {
+  const handleTouches = ({allTouches}: GestureTouchEvent): void => {
     'worklet';
-    live.set(trackPointers(scene, live.get(), allTouches));
+    gestureState.set(trackPointers(scene, gestureState.get(), allTouches));
   };
-  const lift = (fingersLeft: number): void => {
+  const endGesture = (remainingPointerCount: number): void => {
     'worklet';
-    const state = live.get();
-    const outcome = getGestureResult(scene, state);
-    live.set({
+    const state = gestureState.get();
+    const result = getGestureResult(scene, state);
+    gestureState.set({
       ...state,
-      hold: {kind: fingersLeft > 0 ? 'spent' : 'none'},
+      hold: {kind: remainingPointerCount > 0 ? 'spent' : 'none'},
       draft: null,
-      settling: outcome?.kind === 'drawn' ? [...state.settling, outcome.shape] : state.settling,
+      pendingShapes:
+        result?.kind === 'drawn' ? [...state.pendingShapes, result.shape] : state.pendingShapes,
     });
-    if (outcome) {
-      scheduleOnRN(report, outcome);
+    if (result) {
+      scheduleOnRN(emitResult, result);
     }
   };
 
   // A pan that starts at once keeps scroll views and the back swipe from taking the touch.
   const gesture = usePanGesture({
     minDistance: 0,
-    onTouchesDown: follow,
-    onTouchesMove: follow,
+    onTouchesDown: handleTouches,
+    onTouchesMove: handleTouches,
     onTouchesUp: ({changedTouches, numberOfTouches}) => {
       'worklet';
-      const {hold} = live.get();
+      const {hold} = gestureState.get();
       if (hold.kind !== 'one' || changedTouches.some(({id}) => id === hold.id)) {
-        lift(numberOfTouches);
+        endGesture(numberOfTouches);
       }
     },
     onTouchesCancel: () => {
       'worklet';
-      live.set(abandon(live.get(), {kind: 'none'}));
+      gestureState.set(cancelGesture(gestureState.get(), {kind: 'none'}));
     },
     onFinalize: () => {
       'worklet';
-      lift(0);
+      endGesture(0);
     },
   });
 
   const transform = useDerivedValue(() => {
-    const {x, y, scale} = getPlacement(live.get().view, context, canvasSize);
+    const {x, y, scale} = getPlacement(gestureState.get().view, context, canvasSize);
     return [{translateX: x}, {translateY: y}, {scale}];
   });
   const liveLayer = useDerivedValue(() =>
-    recordLiveLayer(context, live.get(), getPlacement(live.get().view, context, canvasSize).scale),
+    recordLiveLayer(
+      context,
+      gestureState.get(),
+      getPlacement(gestureState.get().view, context, canvasSize).scale,
+    ),
   );
 
   return (
@@ -167,7 +170,7 @@ const DrawingCanvas: FC<Props> = ({
         <Canvas style={canvasSize}>
           <Group transform={transform}>
             <Image
-              image={still}
+              image={shapesImage}
               width={context.width}
               height={context.height}
               fit="fill"

@@ -7,7 +7,7 @@ import type {GestureState} from './touch';
 
 /** From the outside in, in points of the screen. */
 const HANDLE_RINGS = [
-  {radius: 13, color: colors.stage},
+  {radius: 13, color: colors.darkBackground},
   {radius: 12, color: colors.white},
   {radius: 8, color: colors.primaryBright},
 ];
@@ -19,11 +19,11 @@ export const recordLiveLayer = (
   scale: number,
 ): SkPicture => {
   'worklet';
-  const {settling, selected, draft} = live;
+  const {pendingShapes, selected, draft} = live;
   const recorder = context.skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   paintShapes(context, canvas, [
-    ...settling,
+    ...pendingShapes,
     ...(selected ? [selected] : []),
     ...(draft ? [draft] : []),
   ]);

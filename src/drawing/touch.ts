@@ -54,7 +54,7 @@ export interface GestureState {
   draft: Shape | null;
   selected: Shape | null;
   /** Finished shapes that React has not yet painted into the picture. */
-  settling: Shape[];
+  pendingShapes: Shape[];
   lastTouch: PixelPoint | null;
 }
 
@@ -104,7 +104,7 @@ const extendDraft = (
 };
 
 /** Takes back whatever the fingers now down have begun. */
-export const abandon = (live: GestureState, hold: Hold): GestureState => {
+export const cancelGesture = (live: GestureState, hold: Hold): GestureState => {
   'worklet';
   const grabbed = live.hold.kind === 'one' ? live.hold.grabbed : null;
   return {...live, hold, draft: null, selected: grabbed?.shape ?? live.selected};
@@ -124,7 +124,7 @@ export const trackPointers = (
     const pinch = getPinch(first, second);
     return hold.kind === 'two'
       ? {...live, view: applyPinch(hold.view, hold.pinch, pinch, context, canvasSize)}
-      : abandon(live, {kind: 'two', pinch, view});
+      : cancelGesture(live, {kind: 'two', pinch, view});
   }
 
   const finger = hold.kind === 'one' ? fingers.find(({id}) => id === hold.id) : first;

@@ -39,15 +39,23 @@ export const createFormatters = (
   t: Translate,
   units: Vocabulary,
 ): Formatters => {
-  const dayFormat = (options: Intl.DateTimeFormatOptions): ((day: LocalDate) => string) => {
-    const format = new Intl.DateTimeFormat(language.tag, {
+  /** Results are cached: a report formats the same few dates once per photo. */
+  const createDateFormatter = (
+    options: Intl.DateTimeFormatOptions,
+  ): ((date: LocalDate) => string) => {
+    const dateFormat = new Intl.DateTimeFormat(language.tag, {
       timeZone: 'UTC',
       year: 'numeric',
       ...options,
     });
-    return day => format.format(new Date(day));
+    const cache = new Map<LocalDate, string>();
+    return date => {
+      const text = cache.get(date) ?? dateFormat.format(new Date(date));
+      cache.set(date, text);
+      return text;
+    };
   };
-  const day = dayFormat({
+  const day = createDateFormatter({
     month: language.month,
     day: language.month === 'long' ? 'numeric' : '2-digit',
   });
@@ -60,7 +68,7 @@ export const createFormatters = (
 
   return {
     day,
-    longDay: dayFormat({weekday: 'long', month: 'long', day: 'numeric'}),
+    longDay: createDateFormatter({weekday: 'long', month: 'long', day: 'numeric'}),
     moment,
     decimal,
     span: ({startedAt, endedAt}) => {

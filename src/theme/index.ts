@@ -26,10 +26,10 @@ export const colors = {
   skeleton: '#DDE2E8',
   scrim: 'rgba(0, 0, 0, 0.4)',
 
-  stage: '#0C0E12',
-  stageControl: '#262B34',
-  stageEdge: '#7A8494',
-  stageVeil: 'rgba(12, 14, 18, 0.78)',
+  darkBackground: '#0C0E12',
+  darkControl: '#262B34',
+  darkBorder: '#7A8494',
+  darkOverlay: 'rgba(12, 14, 18, 0.78)',
   clear: 'transparent',
 } as const;
 export type ColorName = keyof typeof colors;
@@ -87,7 +87,7 @@ export const size = {
   /** On a tablet, content keeps to a column this wide. */
   column: 720,
   /** Room under a list for the floating button. */
-  listFoot: 104,
+  listBottomPadding: 104,
 } as const;
 
 export const shadows = {

@@ -42,7 +42,7 @@ const Page: FC<Props> = ({dark, inTabs, footer, children}) => {
 
 const styles = StyleSheet.create({
   light: {flex: 1, backgroundColor: colors.pageTop},
-  dark: {flex: 1, backgroundColor: colors.stage},
+  dark: {flex: 1, backgroundColor: colors.darkBackground},
   fill: {flex: 1},
   column: {width: '100%', maxWidth: size.column, alignSelf: 'center'},
   footer: {

@@ -23,6 +23,6 @@ export const buttonVariants = {
   light: look('white', 'white', 'primaryDeep'),
   ghost: look('clear', 'white', 'white'),
   /** On the dark stage of camera and markup. */
-  dark: look('stageControl', 'stageEdge', 'white'),
+  dark: look('darkControl', 'darkBorder', 'white'),
 };
 export type ButtonVariant = keyof typeof buttonVariants;

@@ -1,4 +1,4 @@
 import {createQueryHook} from '../cache';
 import {countRescued} from './rescue';
 
-export const useRescuedCount = createQueryHook<void, number>('rescuedCount', countRescued);
+export const useRescuedFileCount = createQueryHook<void, number>('rescuedCount', countRescued);

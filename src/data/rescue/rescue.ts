@@ -14,7 +14,7 @@ export const countRescued = (repository: Repository): Promise<number> =>
   countRows(repository.db, EXPORTABLE_FILES);
 
 /** Null if cancelled. */
-export const zipRescued = (
+export const zipRescuedFiles = (
   repository: Repository,
   {t}: Locale,
   monitor: ProgressMonitor,
@@ -31,5 +31,5 @@ export const zipRescued = (
     return discardIfCancelled(repository, file, monitor);
   });
 
-export const deleteRescued = (repository: Repository): Promise<unknown> =>
+export const deleteRescuedFiles = (repository: Repository): Promise<unknown> =>
   repository.commit([], sql => sql.execute('DELETE FROM rescuedFiles'));

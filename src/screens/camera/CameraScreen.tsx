@@ -2,7 +2,6 @@ import {useRef, useState, type FC} from 'react';
 import {Flashlight} from '../../components/icons';
 import {IconButton} from '../../components/ui';
 import {useRuntime} from '../../hooks/runtime';
-import {useAction} from '../../hooks/useAction';
 import {useLocale} from '../../hooks/useLocale';
 import type {CameraStatus, FlashMode, PermissionState} from '../../services';
 import type {PhotoCategory} from '../../types/photo';
@@ -41,7 +40,6 @@ const CameraScreen: FC<JobScreenProps<'Camera'>> = ({
   const {permissions} = useRuntime().services;
   const navigation = useStack();
   const preview = useRef<CameraPreviewHandle>(null);
-  const {run, busy} = useAction();
   const [permission, requestPermission] = useCameraPermission();
   const [status, setStatus] = useState<CameraStatus>({state: 'starting'});
   const [flashMode, setFlashMode] = useState<FlashMode>('auto');
@@ -119,8 +117,8 @@ const CameraScreen: FC<JobScreenProps<'Camera'>> = ({
           )}
           <ShutterBar
             overview={overview}
-            canCapture={capabilities !== undefined && !busy}
-            onCapture={() => run(takePhoto)}
+            canCapture={capabilities !== undefined}
+            onCapture={takePhoto}
             onImport={importFromLibrary}
             onOpenPhoto={openPhoto}
           />

@@ -143,7 +143,7 @@ const JobListScreen: FC = () => {
 const styles = StyleSheet.create({
   toolbar: {paddingHorizontal: space.lg, paddingBottom: space.sm},
   counts: {justifyContent: 'space-between', columnGap: space.md},
-  list: {paddingBottom: size.listFoot},
+  list: {paddingBottom: size.listBottomPadding},
   floatingButtons: {position: 'absolute', right: space.lg, bottom: space.lg},
 });
 

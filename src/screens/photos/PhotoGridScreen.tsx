@@ -44,8 +44,9 @@ const PhotoGridScreen: FC<JobScreenProps> = ({overview: {job}, params: {jobId}})
     () => filterByCategory(query.data ?? [], category),
     [query.data, category],
   );
+  const selectedIdSet = new Set(selectedIds);
   // Photos hidden by the category filter are never acted on.
-  const selectedTiles = selectedIds && visibleTiles.filter(tile => selectedIds.includes(tile.id));
+  const selectedTiles = selectedIds && visibleTiles.filter(tile => selectedIdSet.has(tile.id));
   const filters = [{value: undefined, label: t('common.all')}, ...getCategoryOptions(t)]
     .map(({value, label}) => ({
       value,

@@ -7,7 +7,7 @@ const INITIAL_STATE = {
   view: createFullViewport(SIZE),
   draft: null,
   selected: null,
-  settling: [],
+  pendingShapes: [],
   lastTouch: null,
 };
 const SECOND_POINTER = {id: 1, x: 90, y: 90};

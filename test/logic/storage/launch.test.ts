@@ -1,6 +1,6 @@
 import {readFileSync, rmSync} from 'node:fs';
 import {verifyPhotos} from '../../../src/data/photos/verify';
-import {countRescued, deleteRescued, zipRescued} from '../../../src/data/rescue/rescue';
+import {countRescued, deleteRescuedFiles, zipRescuedFiles} from '../../../src/data/rescue/rescue';
 import {NO_OP_MONITOR} from '../../../src/utils/progress';
 import {exportToFile, importBackup} from '../../support/backups';
 import {bootDevice, createMonitor} from '../../support/device';
@@ -68,7 +68,7 @@ describe('after the database is lost and the app has launched twice', () => {
   });
 
   const exportHashes = async () => {
-    const {path} = await zipRescued(device.repository, ENGLISH, NO_OP_MONITOR);
+    const {path} = await zipRescuedFiles(device.repository, ENGLISH, NO_OP_MONITOR);
     return Object.values(await readZip(path))
       .map(hashBytes)
       .sort();
@@ -100,7 +100,7 @@ describe('after the database is lost and the app has launched twice', () => {
   });
 
   test('a cancelled export leaves no file', async () => {
-    expect(await zipRescued(device.repository, ENGLISH, createMonitor(1))).toBeNull();
+    expect(await zipRescuedFiles(device.repository, ENGLISH, createMonitor(1))).toBeNull();
     expect(listTempFiles(device)).toEqual([]);
   });
 
@@ -111,7 +111,7 @@ describe('after the database is lost and the app has launched twice', () => {
 
   test('deleting the rescued files keeps newer photos', async () => {
     const photo = await capturePhoto(device, await addJob(device));
-    await deleteRescued(device.repository);
+    await deleteRescuedFiles(device.repository);
     expect(listDataFiles(device)).toEqual([photo.originalPath]);
   });
 });

@@ -6,11 +6,12 @@ import type {JobOverview} from '../../../data/jobs/records';
 import {useImageSource} from '../../../hooks/runtime';
 import {useLocale} from '../../../hooks/useLocale';
 import {colors, radius, size, space} from '../../../theme';
+import ShutterButton from './ShutterButton';
 
 interface Props {
   overview: JobOverview;
   canCapture: boolean;
-  onCapture(): void;
+  onCapture(): Promise<void>;
   onImport(): void;
   onOpenPhoto(photoId: string): void;
 }
@@ -37,13 +38,7 @@ const ShutterBar: FC<Props> = ({
         label={t('camera.library')}
         onPress={onImport}
       />
-      <Touchable
-        aria-label={t('camera.shutter')}
-        disabled={!canCapture}
-        onPress={() => onCapture()}
-        style={styles.shutter}>
-        <View style={styles.shutterFill} />
-      </Touchable>
+      <ShutterButton disabled={!canCapture} onCapture={onCapture} />
       {lastPhoto ? (
         <Touchable
           aria-label={t('camera.lastPhoto', {total: photoCount})}
@@ -74,15 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xxl,
     paddingVertical: space.md,
   },
-  shutter: {
-    width: size.shutter,
-    height: size.shutter,
-    padding: space.xs,
-    borderRadius: radius.round,
-    borderWidth: 4,
-    borderColor: colors.white,
-  },
-  shutterFill: {flex: 1, borderRadius: radius.round, backgroundColor: colors.white},
   thumbnailSlot: {width: size.mainTouch, height: size.mainTouch},
   thumbnail: {
     width: size.mainTouch,

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Flex, Notice} from '../../../components/ui';
-import {useRescuedCount} from '../../../data/rescue/hooks';
-import {deleteRescued, zipRescued} from '../../../data/rescue/rescue';
+import {useRescuedFileCount} from '../../../data/rescue/hooks';
+import {deleteRescuedFiles, zipRescuedFiles} from '../../../data/rescue/rescue';
 import {useRuntime} from '../../../hooks/runtime';
 import {useAction} from '../../../hooks/useAction';
 import {useDialogs} from '../../../hooks/useDialogs';
@@ -18,11 +18,11 @@ const RecoveredFilesNotice: FC = () => {
   const {run} = useAction();
   const runLongTask = useLongTask();
   const {confirmDestructive} = useDialogs(t);
-  const fileCount = useRescuedCount().data;
+  const fileCount = useRescuedFileCount().data;
 
   const exportFiles = async (): Promise<void> => {
     const file = await runLongTask(t('rescue.export'), monitor =>
-      zipRescued(repository, locale, monitor),
+      zipRescuedFiles(repository, locale, monitor),
     );
     if (file) {
       await services.share.send(file);
@@ -31,7 +31,7 @@ const RecoveredFilesNotice: FC = () => {
 
   const deleteFiles = async (): Promise<void> => {
     if (await confirmDestructive({title: t('rescue.deleteTitle'), text: t('common.cannotUndo')})) {
-      await deleteRescued(repository);
+      await deleteRescuedFiles(repository);
     }
   };
 

@@ -84,7 +84,7 @@ const PhotoViewer: FC<Props> = ({photo, hasPrevious, hasNext, onStep}) => {
 };
 
 const styles = StyleSheet.create({
-  viewer: {height: '50%', marginBottom: space.sm, backgroundColor: colors.stage},
+  viewer: {height: '50%', marginBottom: space.sm, backgroundColor: colors.darkBackground},
   topRight: {position: 'absolute', top: space.sm, right: space.sm},
   bottomLeft: {position: 'absolute', bottom: space.sm, left: space.sm},
   bottomRight: {position: 'absolute', bottom: space.sm, right: space.sm},

@@ -31,7 +31,7 @@ export interface ThumbnailProps {
 
 const IconBadge: FC<{icon: IconComponent; background?: ColorName}> = ({
   icon: Icon,
-  background = 'stageVeil',
+  background = 'darkOverlay',
 }) => (
   <View style={[styles.iconBadge, {backgroundColor: colors[background]}]}>
     <Icon size={size.smallIcon} color={colors.white} />
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.tile,
     overflow: 'hidden',
-    backgroundColor: colors.stageVeil,
+    backgroundColor: colors.darkOverlay,
   },
   iconBadge: {padding: space.xs, borderRadius: radius.round},
   caption: {paddingVertical: space.xs},
