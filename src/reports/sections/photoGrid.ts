@@ -15,6 +15,8 @@ import {
 
 const CHECKSUM_LENGTH = 12;
 const ROW_SPACING = 12;
+/** Spaces, which leave no trace where a narrow caption wraps. */
+const CAPTION_SEPARATOR = '   ';
 /** A photo with a longer comment gets a row of its own, where the caption is wider. */
 const MAX_GRID_COMMENT_LENGTH = 200;
 
@@ -86,10 +88,13 @@ const buildCaption = (photo: Photo, {t, format}: Locale): Stack => [
   createText(format.position(photo), 'note'),
   // On one line, so that three rows of landscape photos fit a page.
   createText(
-    joinPresent([
-      format.photoTime(photo),
-      `${t('photos.checksum')}\u00a0${photo.sha256.slice(0, CHECKSUM_LENGTH)}`,
-    ]),
+    joinPresent(
+      [
+        format.photoTime(photo),
+        `${t('photos.checksum')}\u00a0${photo.sha256.slice(0, CHECKSUM_LENGTH)}`,
+      ],
+      CAPTION_SEPARATOR,
+    ),
     'note',
   ),
 ];

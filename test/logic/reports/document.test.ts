@@ -186,7 +186,7 @@ describe('photos', () => {
       'Photo 7 · Work',
       'Scorched',
       '52.50000, 13.25000',
-      'Taken 5 January 2027, 08:00 · SHA-256 0123456789ab',
+      'Taken 5 January 2027, 08:00   SHA-256 0123456789ab',
     ]);
   });
 

@@ -132,9 +132,15 @@ test('a heading, a tall photo row and its whole caption share a page at every st
     const photoPage = pages.find(page => listItems(page).some(isPhoto));
 
     expect(listTexts(photoPage)).toEqual(
-      expect.arrayContaining(['Photos', expect.stringContaining('SHA-256 0123456789ab')]),
+      expect.arrayContaining(['Photos', expect.stringMatching(/SHA-256\s0123456789ab$/)]),
     );
   }
+});
+
+test('a full page holds six landscape photos without comments', () => {
+  const photos = Array.from({length: 16}, (_, index) => createPhoto(index + 1));
+  const [, secondPage] = paginateRecords('photos', createRecords({photos}));
+  expect(listItems(secondPage).filter(isPhoto)).toHaveLength(6);
 });
 
 test('a table repeats its head on each page', () => {
