@@ -30,7 +30,11 @@ test('no screen has clipped text in German at a text size of 125%', async ({app,
 
 test('no screen has an axe violation', async ({app, page}) => {
   await visitAllScreens(app, 'en', async screenName => {
-    const {violations} = await new AxeBuilder({page}).setLegacyMode().withTags(WCAG_TAGS).analyze();
+    const {violations} = await new AxeBuilder({page})
+      .setLegacyMode()
+      .options({resultTypes: ['violations']})
+      .withTags(WCAG_TAGS)
+      .analyze();
     const descriptions = violations.map(
       ({id, nodes}) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`,
     );
