@@ -38,12 +38,19 @@ test('Android’s Back on the category sheet keeps the comment', async ({app, de
   await expect.poll(readPhotos).toMatchObject([{comment: 'Behind the boiler'}]);
 });
 
-test('a defect photo offers a linked defect', async ({app}) => {
+test('a defect photo offers a defect that links only that photo', async ({app}) => {
   await openCamera(app);
+  await app.tapButton('Take photo');
+  await app.tapButton('Done');
   await app.tapButton('Take photo');
   await app.getControl('radio', 'Defect').tap();
   await app.tapButton('Add defect');
-  await expect(app.getButton('Unlink photo 1')).toBeVisible();
+  await expect(app.getButton('Unlink photo 2')).toBeVisible();
+  await app.getField('Title').fill('Leak');
+  await app.tapButton('Save');
+  await expect(app.getField('Title')).toBeHidden();
+  await app.tapButton('Close');
+  await expect(app.getRow('Leak')).toContainText('1 photo');
 });
 
 test('an after photo is framed over its before photo and paired with it', async ({app}) => {

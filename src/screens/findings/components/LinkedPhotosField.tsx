@@ -26,8 +26,8 @@ const LinkedPhotosField: FC<Props> = ({job, recordType, photoIds, onChange}) => 
   const tiles = usePhotoTiles(job.id).data;
   const multiple = recordType === 'defect';
 
-  // While the form is open, only its own camera button can add photos to the job.
-  const lastSeenNumber = useRef(job.lastPhotoNumber);
+  // Photos with a higher number are linked. It is finite only once `openCamera` has run.
+  const lastSeenNumber = useRef(Infinity);
   const linkPhotos = useEffectEvent((newIds: string[]) =>
     onChange(multiple ? [...new Set([...photoIds, ...newIds])] : newIds.slice(0, 1)),
   );
@@ -38,6 +38,11 @@ const LinkedPhotosField: FC<Props> = ({job, recordType, photoIds, onChange}) => 
       linkPhotos(newTiles.map(tile => tile.id));
     }
   }, [tiles]);
+
+  const openCamera = (): void => {
+    lastSeenNumber.current = job.lastPhotoNumber;
+    navigation.push('Camera', {jobId: job.id, forRecord: recordType});
+  };
 
   const selectPhotos = async (): Promise<void> => {
     const selectedIds = await showOverlay<string[]>(close => (
@@ -71,7 +76,7 @@ const LinkedPhotosField: FC<Props> = ({job, recordType, photoIds, onChange}) => 
           variant="soft"
           icon={Camera}
           label={t('camera.shutter')}
-          onPress={() => navigation.push('Camera', {jobId: job.id, forRecord: recordType})}
+          onPress={openCamera}
         />
         {Boolean(tiles?.length) && (
           <Button grow icon={Images} label={t('linkedPhotos.choose')} onPress={selectPhotos} />
