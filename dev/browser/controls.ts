@@ -19,6 +19,8 @@ export interface DeviceControls {
   removeOriginal(photoNumber?: number): Promise<void>;
   /** The `detail` of each event of that type, oldest first. */
   getEvents(type: DeviceEvent['type']): string[];
+  /** Ends the app and its background work, and clears the events. */
+  stopApp(): Promise<void>;
   /** This and the following two mount the app again without a page reload. */
   restartApp(): Promise<void>;
   loadDemoJobs(): Promise<void>;
@@ -34,7 +36,10 @@ declare global {
 /** Unmounts the app, runs `task`, and mounts the app again. */
 export type RestartApp = (task?: () => Promise<void>) => Promise<void>;
 
-export const createControls = (restartApp: RestartApp): DeviceControls => ({
+export const createControls = (
+  restartApp: RestartApp,
+  unmountApp: () => Promise<void>,
+): DeviceControls => ({
   getState: deviceState.getValue,
   setState: setDeviceState,
   advanceClock: durationMs =>
@@ -48,6 +53,10 @@ export const createControls = (restartApp: RestartApp): DeviceControls => ({
       .getValue()
       .filter(event => event.type === type)
       .map(event => event.detail),
+  stopApp: async () => {
+    await unmountApp();
+    deviceEvents.setValue([]);
+  },
   restartApp: () => restartApp(),
   loadDemoJobs: () => restartApp(remote.device.loadDemoJobs),
   reset: () =>

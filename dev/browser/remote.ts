@@ -21,10 +21,33 @@ const sendPut = async (url: string, body: BodyInit): Promise<unknown> => {
   return outcome.result;
 };
 
+const pendingCalls = new Set<Promise<unknown>>();
+
+/** Settles like `call`, unless `dropPendingCalls` runs first. */
+const trackCall = (call: Promise<unknown>): Promise<unknown> =>
+  new Promise(resolve => {
+    const settleCall = (): void => {
+      if (pendingCalls.delete(call)) {
+        resolve(call);
+      }
+    };
+    pendingCalls.add(call);
+    call.then(settleCall, settleCall);
+  });
+
+/** Withholds the results of all pending calls, which ends their callers as killing the app would. */
+export const dropPendingCalls = async (): Promise<void> => {
+  const calls = [...pendingCalls];
+  pendingCalls.clear();
+  await Promise.allSettled(calls);
+};
+
 const callMethod = (method: string, args: unknown[]): Promise<unknown> => {
   // JSON would turn an omitted optional argument into null.
   const request: CallRequest = {method, args: args.filter(value => value !== undefined)};
-  return sendPut(DEVICE_ROUTES.call, JSON.stringify(request));
+  const call = sendPut(DEVICE_ROUTES.call, JSON.stringify(request));
+  // The device controls outlive the app.
+  return method.startsWith('device.') ? call : trackCall(call);
 };
 
 const bindMethods = <

@@ -8,6 +8,7 @@ const MIN_TARGET_SIZE = 48;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 test.describe.configure({timeout: 300_000});
+test.use({isolatedPage: true});
 
 for (const {code, name} of LANGUAGES) {
   test(`no screen has a raw key, clipped text or a small target in ${name}`, async ({

@@ -21,8 +21,7 @@ test.describe('for Pro on a supported device', () => {
   let jobId;
   const readJob = async app => (await app.readRecords(jobId)).job;
 
-  test.beforeEach(async ({app, device, page}) => {
-    await page.clock.install();
+  test.beforeEach(async ({app, device}) => {
     await device.seedSettings({isPro: true});
     jobId = await app.launchWithJob({job: {...BASIC_JOB, reportLanguage: 'de'}});
   });
@@ -69,14 +68,19 @@ test.describe('for Pro on a supported device', () => {
     await expect(page.getByRole('alert')).toHaveText('Suggestion unavailable');
   });
 
-  test('a late reply is dropped', async ({app, device, page}) => {
-    await device.setState({assistant: 'late'});
-    await requestDraft(app);
-    await page.clock.fastForward(ASSISTANT_TIMEOUT);
-    await expect(page.getByRole('alert')).toHaveText('Suggestion unavailable');
-    await page.clock.fastForward(2 * ASSISTANT_TIMEOUT);
-    await expect(app.getButton('Apply')).toBeHidden();
-    expect((await readJob(app)).workDone).toBeNull();
+  test.describe('with a fake clock', () => {
+    test.use({isolatedPage: true});
+
+    test('a late reply is dropped', async ({app, device, page}) => {
+      await page.clock.install();
+      await device.setState({assistant: 'late'});
+      await requestDraft(app);
+      await page.clock.fastForward(ASSISTANT_TIMEOUT);
+      await expect(page.getByRole('alert')).toHaveText('Suggestion unavailable');
+      await page.clock.fastForward(2 * ASSISTANT_TIMEOUT);
+      await expect(app.getButton('Apply')).toBeHidden();
+      expect((await readJob(app)).workDone).toBeNull();
+    });
   });
 
   test('an applied answer goes to the private notes', async ({app}) => {

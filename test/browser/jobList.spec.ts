@@ -85,10 +85,10 @@ test('scrolling loads the jobs beyond the first page', async ({app, page}) => {
   }).toPass({intervals: [0]});
 });
 
-test('photos that outlive the database can be exported', async ({app, device, page}) => {
+test('photos that outlive the database can be exported', async ({app, device}) => {
   await device.seedJob({job: BASIC_JOB, photos: [{file: 'boiler.jpg'}]});
   await rm(device.services.disk.databasePath);
-  await page.goto('/');
+  await device.launchApp();
   const archive = await app.receiveFile(app.getButton('Export files'));
   expect(Object.keys(await readZip(archive.path))).toEqual([expect.stringMatching(/\.jpg$/)]);
 });

@@ -9,7 +9,7 @@ for (const [locale, expectedTitle] of [
   ['ja-JP', 'Jobs'],
 ]) {
   test.describe(`on a phone set to ${locale}`, () => {
-    test.use({locale});
+    test.use({locale, isolatedPage: true});
 
     test(`the first launch shows "${expectedTitle}"`, async ({app, page}) => {
       await page.goto('/');

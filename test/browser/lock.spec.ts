@@ -58,13 +58,17 @@ test.describe('with the lock on', () => {
     });
   }
 
-  test('29000 ms in the background does not lock', async ({app, device, page}) => {
-    await page.clock.setFixedTime(Date.now());
-    await app.launchWithJob();
-    await device.setState({authentication: 'fail'});
-    await app.suspendApp(29_000);
-    await app.tapButton('Edit job');
-    await expect(app.getField('Title')).toBeVisible();
+  test.describe('with a fake clock', () => {
+    test.use({isolatedPage: true});
+
+    test('29000 ms in the background does not lock', async ({app, device, page}) => {
+      await page.clock.setFixedTime(Date.now());
+      await app.launchWithJob();
+      await device.setState({authentication: 'fail'});
+      await app.suspendApp(29_000);
+      await app.tapButton('Edit job');
+      await expect(app.getField('Title')).toBeVisible();
+    });
   });
 
   test('an open dialog is hidden from screen readers, and returns after unlocking', async ({

@@ -58,7 +58,7 @@ class AppDriver {
 
   async launch() {
     await this.device.getHeadlessApp();
-    await this.page.goto('/');
+    await this.device.launchApp();
   }
 
   /** Seeds one job, launches the app and opens the job's detail screen. Returns the job's id. */
@@ -83,7 +83,8 @@ class AppDriver {
   startCountingTaps() {
     return this.page.evaluate(() => {
       window.tapCount = 0;
-      window.addEventListener('touchstart', () => window.tapCount++, {capture: true});
+      window.countTap ??= () => window.tapCount++;
+      window.addEventListener('touchstart', window.countTap, {capture: true});
     });
   }
 
